@@ -1,0 +1,89 @@
+import { FlashList } from "@shopify/flash-list";
+import type { Maneuver, TrackPoint } from "@tackwake/sailing";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { Figure } from "../../../design-system/Figure";
+import { usePagePadding } from "../../../design-system/Screen";
+import { Sheet } from "../../../design-system/Sheet";
+import { Column, Row } from "../../../design-system/Stack";
+import { space } from "../../../design-system/tokens";
+import { duration } from "../../../format/times";
+import { useUnits } from "../../../preferences/usePreferences";
+import type { LogbookEntry } from "../logbook";
+import { countedSpan } from "../tripAnalysis";
+import type { Cursor } from "./cursor";
+import { ManeuverRow } from "./ManeuverRow";
+import { ManeuverSummaries } from "./ManeuverSummaries";
+import { Scrubber } from "./Scrubber";
+import { TripWind } from "./TripWind";
+
+interface AnalysisSheetProps extends LogbookEntry {
+  points: readonly TrackPoint[];
+  cursor: Cursor;
+  chosen: Maneuver | null;
+  onChoose(maneuver: Maneuver): void;
+  onSetWind(): void;
+}
+
+export function AnalysisSheet({
+  trip,
+  maneuvers,
+  points,
+  cursor,
+  chosen,
+  onChoose,
+  onSetWind,
+}: AnalysisSheetProps): ReactElement {
+  const units = useUnits();
+  const { height } = useWindowDimensions();
+  const { paddingBottom } = usePagePadding();
+  const [raised, setRaised] = useState(false);
+
+  function show(maneuver: Maneuver): void {
+    setRaised(false);
+    cursor.setState({ t: maneuver.t });
+    onChoose(maneuver);
+  }
+
+  const figures = (
+    <Column gap={space.one} style={styles.block}>
+      <Row wrap spread>
+        <Figure label="Max" reading={units.speed(trip.maxSpeedKn)} />
+        <Figure label="Average" reading={units.speed(trip.avgSpeedKn)} />
+        <Figure label="Distance" reading={units.distance(trip.distanceM)} />
+        <Figure label="Time" reading={duration(trip.durationS)} />
+      </Row>
+      <Scrubber points={points} span={countedSpan(trip)} cursor={cursor} />
+    </Column>
+  );
+
+  return (
+    <Sheet
+      raised={raised}
+      onRaise={setRaised}
+      restingHeight={Math.max(120, 0.55 * height - 150)}
+      lift={0.28 * height}
+      header={figures}
+    >
+      <FlashList
+        data={maneuvers}
+        keyExtractor={({ t }) => String(t)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          <Column style={[styles.block, { paddingTop: space.half }]}>
+            <TripWind trip={trip} onSetDirection={onSetWind} />
+            <ManeuverSummaries maneuvers={maneuvers} windKnown={trip.windBasis !== "none"} />
+          </Column>
+        }
+        renderItem={({ item }) => (
+          <ManeuverRow maneuver={item} chosen={item === chosen} onPress={() => show(item)} />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { paddingHorizontal: space.two, paddingBottom: space.one },
+});

@@ -1,0 +1,70 @@
+import {
+  Camera,
+  GeoJSONSource,
+  Images,
+  Layer,
+  type LayerProps,
+  Map,
+  type StyleSpecification,
+} from "@maplibre/maplibre-react-native";
+import { memo, type ReactElement, useState } from "react";
+import { WHOLE_SEA } from "./camera";
+import { GLIDE_MS, type MapCanvasProps, type Overlay, placedLayers, SOURCE_TOLERANCE } from "./scene";
+import { SPRITES } from "./sprites";
+
+const IMAGES = Object.fromEntries(
+  Object.entries(SPRITES).map(([name, source]) => [name, { source, sdf: true }]),
+);
+
+const DrawnOverlay = memo(function DrawnOverlay({ overlay }: { overlay: Overlay }): ReactElement {
+  return (
+    <GeoJSONSource id={overlay.id} data={overlay.data} tolerance={SOURCE_TOLERANCE}>
+      {placedLayers(overlay).map((layer) => (
+        <Layer key={layer.id} {...(layer as LayerProps)} />
+      ))}
+    </GeoJSONSource>
+  );
+});
+
+export function MapCanvas({
+  ground,
+  overlays,
+  camera,
+  onSettle,
+  onDrag,
+  onTap,
+}: MapCanvasProps): ReactElement {
+  const [first] = useState(camera ?? WHOLE_SEA);
+  return (
+    <Map
+      testID="map"
+      mapStyle={ground as StyleSpecification}
+      // A surface would not slide with the tabs, or stay under the sheet.
+      androidView="texture"
+      touchRotate={false}
+      touchPitch={false}
+      attribution={false}
+      logo={false}
+      compass={false}
+      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onDrag()}
+      onRegionDidChange={({ nativeEvent: { center, zoom } }) =>
+        onSettle({ lon: center[0], lat: center[1], zoom })
+      }
+      onPress={({ nativeEvent: { lngLat } }) => onTap?.({ lon: lngLat[0], lat: lngLat[1] })}
+    >
+      <Camera
+        initialViewState={{ center: [first.lon, first.lat], zoom: first.zoom }}
+        {...(camera && {
+          center: [camera.lon, camera.lat],
+          zoom: camera.zoom,
+          duration: GLIDE_MS,
+          easing: "ease",
+        })}
+      />
+      <Images images={IMAGES} />
+      {overlays.map((overlay) => (
+        <DrawnOverlay key={overlay.id} overlay={overlay} />
+      ))}
+    </Map>
+  );
+}

@@ -1,0 +1,33 @@
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ConfirmDialog } from "../design-system/Confirm";
+import { useFontsSettled } from "../design-system/fonts";
+import { ThemeProvider } from "../design-system/ThemeProvider";
+import { Toasts } from "../design-system/Toasts";
+import { useColours } from "../design-system/useColours";
+import { Navigator } from "./Navigator";
+import { type Runtime, startChores } from "./runtime";
+import { RuntimeProvider } from "./RuntimeProvider";
+
+export function Root({ runtime }: { runtime: Runtime }): ReactElement {
+  useEffect(() => startChores(runtime), [runtime]);
+  const fontsSettled = useFontsSettled();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColours().surface }}>
+      <StatusBar style="auto" />
+      {fontsSettled && (
+        <SafeAreaProvider>
+          <RuntimeProvider runtime={runtime}>
+            <ThemeProvider>
+              <Navigator />
+              <ConfirmDialog />
+              <Toasts />
+            </ThemeProvider>
+          </RuntimeProvider>
+        </SafeAreaProvider>
+      )}
+    </GestureHandlerRootView>
+  );
+}

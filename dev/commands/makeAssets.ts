@@ -1,0 +1,3 @@
+import { drawPictures } from "../art/drawPictures";
+
+drawPictures();

@@ -1,0 +1,3 @@
+export * from "./gpxError";
+export * from "./readGpx";
+export * from "./writeGpx";

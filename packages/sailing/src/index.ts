@@ -1,0 +1,15 @@
+export * from "./analyseTrip";
+export * from "./geometry/angles";
+export * from "./geometry/earth";
+export type { Maneuver, ManeuverType } from "./maneuvers/maneuver";
+export * from "./maneuvers/summary";
+export * from "./series";
+export * from "./statistics/tripLog";
+export * from "./track/fix";
+export * from "./track/heatmap";
+export * from "./track/track";
+export * from "./units";
+export * from "./wind/liveWind";
+export type { Shift } from "./wind/shiftWatch";
+export * from "./wind/windSample";
+export * from "./work";
