@@ -72,7 +72,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["{apps/mobile,dev}/**/*.js", "**/*.cjs"],
+    files: ["apps/mobile/**/*.js", "**/*.cjs"],
     languageOptions: { sourceType: "commonjs", globals: { __dirname: "readonly", process: "readonly" } },
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },

@@ -1,7 +1,8 @@
+import { createRequire } from "node:module";
 import { join } from "node:path";
 
-export const DEV_FOLDER = join(__dirname, "..");
-export const EXPO_CLI = require.resolve("expo/bin/cli");
+export const DEV_FOLDER = join(import.meta.dirname, "..");
+export const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 
 /** No account, telemetry, desktop debugger or network discovery. */
 export const QUIET_EXPO = {

@@ -21,7 +21,7 @@ export function Workbench({ children, ...panel }: PanelProps & { children: React
 
   return (
     <View style={[styles.bench, wide && styles.wideBench, { backgroundColor: surfaceVariant }]}>
-      <View role="main" style={wide ? [styles.card, styles.phone, floating] : styles.fill}>
+      <View style={wide ? [styles.card, styles.phone, floating] : styles.fill}>
         {children}
         {locked && (
           <Pressable

@@ -57,10 +57,3 @@ export function boundsInView({ lat, lon, zoom }: Camera, { width, height }: Size
     south: latAt(mercatorY(lat) + height / 2 / worldPt),
   };
 }
-
-export function isInView(place: LatLon, camera: Camera, size: Size): boolean {
-  const { south, north, east } = boundsInView(camera, size);
-  return (
-    place.lat > south && place.lat < north && Math.abs(turnDeg(camera.lon, place.lon)) < east - camera.lon
-  );
-}

@@ -15,7 +15,7 @@ export function Root({ runtime }: { runtime: Runtime }): ReactElement {
   useEffect(() => startChores(runtime), [runtime]);
   const fontsSettled = useFontsSettled();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColours().surface }}>
+    <GestureHandlerRootView role="main" style={{ flex: 1, backgroundColor: useColours().surface }}>
       <StatusBar style="auto" />
       {fontsSettled && (
         <SafeAreaProvider>

@@ -19,6 +19,8 @@ interface Board {
   flipT: number;
   /** The last few seconds. */
   ways: Way[];
+  /** The swing that began it, until her new course is free of the turn's tail. */
+  begunBy?: Swing;
 }
 
 /** Finds tacks and gybes: changes of tack with the boat settled on both sides. */
@@ -55,6 +57,10 @@ export class TackFinder {
     ways.push(way);
     while (way.t - ways[0]!.t > 1.5 * SETTLED_MS) ways.shift();
     this.settleAfter(first.t === this.startT ? SETTLED_AT_EDGE_MS : SETTLED_MS);
+    if (this.board.begunBy && way.t - first.t >= 2 * SETTLED_MS) {
+      this.board.begunBy.afterDeg = courseOf(this.board);
+      this.board.begunBy = undefined;
+    }
     if (side === this.settled?.side) {
       this.leftT = way.t;
       this.leftTwaDeg = twa;
@@ -72,7 +78,7 @@ export class TackFinder {
     if (!settled || settled.side === board.side) return;
     if (board.first.t - settled.ways.at(-1)!.t > SLOWEST_TURN_MS) return;
 
-    this.swings.push({
+    board.begunBy = {
       // The shorter way round: a boat that stalls in a tack and drifts astern has not gybed.
       type: Math.abs(this.leftTwaDeg) + Math.abs(board.firstTwaDeg) < 180 ? "tack" : "gybe",
       t: Math.round(board.flipT),
@@ -80,7 +86,8 @@ export class TackFinder {
       toT: board.first.t,
       beforeDeg: courseOf(settled),
       afterDeg: courseOf(board),
-    });
+    };
+    this.swings.push(board.begunBy);
   }
 }
 

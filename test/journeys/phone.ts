@@ -1,0 +1,121 @@
+import { readFile } from "node:fs/promises";
+import { expect, type Locator, type Page } from "@playwright/test";
+import { PNG } from "pngjs";
+import { gpx, trk } from "../support/gpxText";
+
+const HEAT = { blue: 0x1e6be6, green: 0x12a150, yellow: 0xf5c400, orange: 0xf57a00, red: 0xe02b2b };
+
+/** One sailor's app, and the simulator panel beside it. */
+export class Phone {
+  readonly app: Locator;
+  readonly panel: Locator;
+
+  constructor(readonly page: Page) {
+    this.app = page.getByRole("main");
+    this.panel = page.getByRole("complementary", { name: "Simulator" });
+  }
+
+  control(name, role = "button") {
+    return this.app.getByRole(role, { name, exact: true });
+  }
+
+  tap(name, role?) {
+    return this.control(name, role).click();
+  }
+
+  text(text) {
+    return this.app.getByText(text).filter({ visible: true });
+  }
+
+  sees(text, options?) {
+    return expect(this.text(text).first()).toBeVisible(options);
+  }
+
+  async openTab(name) {
+    await this.tap(name, "tab");
+    await expect(this.control(name, "tab")).toHaveAttribute("aria-selected", "true");
+  }
+
+  async chooseFromMenu(name) {
+    await this.tap("More");
+    await this.tap(name, "menuitem");
+  }
+
+  figure(label) {
+    return this.app.getByRole("group", { name: new RegExp(`^${label}: `) }).last();
+  }
+
+  async reading(label) {
+    return parseFloat((await this.figure(label).getAttribute("aria-label")).split(": ")[1]);
+  }
+
+  async simulate(...labels) {
+    for (const label of labels) await this.panel.getByText(label, { exact: true }).click();
+  }
+
+  async pick(open: () => Promise<void>, content, name = "track.gpx", mimeType = "application/gpx+xml") {
+    const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), open()]);
+    await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+  }
+
+  async download(button) {
+    const [download] = await Promise.all([this.page.waitForEvent("download"), this.tap(button)]);
+    return readFile(await download.path());
+  }
+
+  async importGpx(content, name?) {
+    await this.openTab("Trips");
+    await this.pick(() => this.tap("Import GPX"), content, name);
+  }
+
+  async setRoute(fixes) {
+    await this.pick(() => this.simulate("GPX file…"), gpx(trk(fixes)));
+    await expect(this.panel).toContainText("waits for Start");
+  }
+
+  async start() {
+    await this.tap("Start");
+    await expect(this.control("Stop")).toBeVisible();
+  }
+
+  async sailToTheEnd() {
+    await this.simulate("×100");
+    await expect(this.panel).toContainText("is sailed to its end");
+    await this.simulate("×1");
+  }
+
+  async stopAndSave(retention = "Permanent") {
+    await this.tap("Stop");
+    await this.tap(retention, "radio");
+    await this.tap("Save");
+    await expect(this.control("Export GPX")).toBeVisible();
+  }
+
+  async record(fixes, retention?) {
+    await this.setRoute(fixes);
+    await this.start();
+    await this.sailToTheEnd();
+    await this.stopAndSave(retention);
+  }
+
+  async drag(target: Locator, [fromX, fromY], [toX, toY]) {
+    const { x, y, width, height } = await target.boundingBox();
+    await this.page.mouse.move(x + fromX * width, y + fromY * height);
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + toX * width, y + toY * height, { steps: 10 });
+    await this.page.mouse.up();
+  }
+
+  /** The speed colours that are really drawn on a map, from left to right, without its legend. */
+  async heatColours(mapName) {
+    const { data, width, height } = PNG.sync.read(await this.control(mapName, "region").screenshot());
+    const found = new Set();
+    for (let x = 0; x < width; x++) {
+      for (let y = 0; y < height - 60; y++) {
+        const colour = data.readUIntBE((y * width + x) * 4, 3);
+        for (const name in HEAT) if (HEAT[name] === colour) found.add(name);
+      }
+    }
+    return [...found];
+  }
+}

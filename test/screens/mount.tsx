@@ -1,0 +1,31 @@
+import { Root } from "@tackwake/mobile/src/shell/Root";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+
+const PATIENTLY = { timeout: 20_000 };
+const mounted = [];
+
+afterEach(() => mounted.splice(0).forEach(({ app }) => app.queries.clear()));
+
+export async function mount(phone) {
+  mounted.push(phone);
+  render(<Root runtime={phone.app} />);
+  await screen.findByLabelText("Start", {}, PATIENTLY);
+}
+
+export async function sees(text) {
+  expect(await screen.findAllByText(text, {}, PATIENTLY)).not.toHaveLength(0);
+}
+
+export async function tap(name, role = "button") {
+  const [control] = await screen.findAllByRole(role, { name, disabled: false }, PATIENTLY);
+  await act(async () => fireEvent.press(control));
+}
+
+/** Lays a chart out, as a phone would, and returns the GeoJSON that reaches the native map, by source. */
+export async function drawnOn(chartName) {
+  const layout = { nativeEvent: { layout: { width: 390, height: 400 } } };
+  await act(async () => fireEvent(screen.getByLabelText(chartName), "layout", layout));
+  await act(async () => fireEvent(screen.getByTestId("map-view"), "layout", layout));
+  const sources = screen.getByTestId("map-view").findAll(({ type }) => type === "MLRNGeoJSONSource");
+  return Object.fromEntries(sources.map(({ props }) => [props.id, JSON.parse(props.data).features]));
+}
