@@ -68,6 +68,7 @@ function roundel(letter: Shape): Picture {
 export function drawPictures(): void {
   save(`${ASSETS}/icon.png`, 1024, mark(0.95, true));
   save(`${ASSETS}/mark.png`, 1024, mark(0.62, false));
+  save("apps/wearos/app/src/main/res/drawable-nodpi/launcher_foreground.png", 432, mark(0.62, false));
   save(`${ASSETS}/map/boat.png`, 64, distanceField(hull([50, 50], 74, 0)));
   save(`${ASSETS}/map/tack.png`, 48, roundel(stroke(8, [[36, 34], [64, 34]], [[50, 34], [50, 68]])));
   save(`${ASSETS}/map/gybe.png`, 48, roundel(stroke(8, [[53, 52], ...arc([50, 50], 17, 96, 400)])));

@@ -1,4 +1,8 @@
 export * from "./analyseTrip";
+export * from "./countdown/adjustments";
+export * from "./countdown/countdown";
+export * from "./countdown/countdownEngine";
+export * from "./countdown/cues";
 export * from "./geometry/angles";
 export * from "./geometry/earth";
 export type { Maneuver, ManeuverType } from "./maneuvers/maneuver";
