@@ -14,3 +14,9 @@ for (const name of "Camera GeoJSONSource Images Location Log MapView Network Off
 )) {
   NativeModules[`MLRN${name}Module`] = answering();
 }
+
+// A phone has no Buffer. With Node's in scope, the library takes Expo's UTF-8-only TextDecoder for Node's.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require("@exodus/bytes/encoding-lite.js");
+globalThis.Buffer = nodeBuffer;
