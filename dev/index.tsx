@@ -6,11 +6,15 @@ import { registerRootComponent } from "expo";
 import { Workbench } from "./panel/Workbench";
 import { createSimulator } from "./simulator/simulator";
 
-const simulator = createSimulator(createRealServices());
+const realServices = createRealServices();
+const simulator = createSimulator(
+  realServices,
+  process.env.EXPO_PUBLIC_DEV_API_URL ?? realServices.backend.baseUrl,
+);
 const runtime = createRuntime(simulator.services);
-simulator.castOff(runtime);
+simulator.startSimulation(runtime);
 
-defineLocationTask(runtime.recorder.gps.receive);
+defineLocationTask(runtime.recorder.gps.receiveFixes);
 registerRootComponent(() => (
   <Workbench simulator={simulator} runtime={runtime}>
     <Root runtime={runtime} />

@@ -6,5 +6,5 @@ import { Root } from "./src/shell/Root";
 import { createRuntime } from "./src/shell/runtime";
 
 const runtime = createRuntime(createRealServices());
-defineLocationTask(runtime.recorder.gps.receive);
+defineLocationTask(runtime.recorder.gps.receiveFixes);
 registerRootComponent(() => createElement(Root, { runtime }));

@@ -7,6 +7,8 @@ import { ClockControls } from "./ClockControls";
 import { Chip, type PanelProps, Section } from "./parts";
 import { PhoneControls } from "./PhoneControls";
 import { RouteControls, WindControls } from "./SailingControls";
+import { AccountControls, ScriptControls } from "./ServerControls";
+import { WatchControls } from "./WatchControls";
 
 export function Panel(props: PanelProps): ReactElement {
   const { simulator, runtime } = props;
@@ -19,14 +21,25 @@ export function Panel(props: PanelProps): ReactElement {
       <Text variant="title">Simulator</Text>
       <RouteControls {...props} />
       <ClockControls {...props} />
-      <WindControls {...props} />
-      <PhoneControls {...props} />
+      <AccountControls {...props} />
+      <ScriptControls {...props} />
       <Section title="Samples">
         <Chip
           label="Load sample trips"
           onPress={() => loadSampleTrips(runtime, simulator.world.controls.getState().breeze)}
         />
+        <Chip
+          label="Publish sample courses"
+          onPress={() =>
+            simulator.world.server
+              .runCommand("publishSampleCourses")
+              .then(() => runtime.queries.invalidateQueries())
+          }
+        />
       </Section>
+      <WindControls {...props} />
+      <WatchControls {...props} />
+      <PhoneControls {...props} />
     </ScrollView>
   );
 }

@@ -7,8 +7,8 @@ type Switch = { [Name in keyof Controls]: Controls[Name] extends boolean ? Name 
 
 export function PhoneControls({ simulator: { world } }: PanelProps): ReactElement {
   const controls = useStore(world.controls);
-  const { gpsMode, awake } = useStore(world.observed);
-  const toggle = (label: string, name: Switch): ReactElement => (
+  const { gpsMode, awake, soundLog, notificationTitle } = useStore(world.observed);
+  const renderSwitch = (label: string, name: Switch): ReactElement => (
     <Chip
       role="switch"
       label={label}
@@ -18,10 +18,14 @@ export function PhoneControls({ simulator: { world } }: PanelProps): ReactElemen
   );
   return (
     <>
-      <Section title="Phone">
-        {toggle("Locked", "locked")}
-        {toggle("Airplane mode", "offline")}
-        {toggle("Disk full", "diskFull")}
+      <Section title="Spoken" note={soundLog.join(" · ") || "Nothing yet."} />
+      <Section title="Phone" note={notificationTitle ? `Notification: ${notificationTitle}` : undefined}>
+        {renderSwitch("Locked", "locked")}
+        {renderSwitch("Airplane mode", "offline")}
+        {renderSwitch("Disk full", "diskFull")}
+        {renderSwitch("Clock 90 s fast", "isClockWrong")}
+        {renderSwitch("German voice", "hasGermanVoice")}
+        {renderSwitch("Photos allowed", "allowsPhotos")}
       </Section>
       <Section title="Location permission">
         <Choices
@@ -36,9 +40,9 @@ export function PhoneControls({ simulator: { world } }: PanelProps): ReactElemen
         />
       </Section>
       <Section title="Receiver" note={`Mode: ${gpsMode}${awake ? ", screen kept awake" : ""}`}>
-        {toggle("Switched on", "switchedOn")}
-        {toggle("Precise", "precise")}
-        {toggle("Signal", "gpsSignal")}
+        {renderSwitch("Switched on", "switchedOn")}
+        {renderSwitch("Precise", "precise")}
+        {renderSwitch("Signal", "gpsSignal")}
       </Section>
     </>
   );

@@ -8,7 +8,7 @@ import { Chip, Choices, type PanelProps, Section, useSimulatedTime } from "./par
 
 export function RouteControls({ simulator }: PanelProps): ReactElement {
   const { world, services } = simulator;
-  const { route, replayStartT } = useStore(world.controls);
+  const { route, replayStartT, skipsMarks } = useStore(world.controls);
   const { name, fixes } = useStore(world.gpx);
   const now = useSimulatedTime(simulator);
 
@@ -30,10 +30,23 @@ export function RouteControls({ simulator }: PanelProps): ReactElement {
       note={route === "gpx" && fixes.length > 0 ? `${name} ${replayNote()}.` : undefined}
     >
       <Choices
-        options={{ "Day sail": "sail", "GPX file…": "gpx", "Real GPS": "device" }}
+        options={{
+          "Selected course": "course",
+          "Day sail": "sail",
+          "GPX file…": "gpx",
+          "Real GPS": "device",
+        }}
         value={route}
         onChange={choose}
       />
+      {route === "course" && (
+        <Chip
+          role="switch"
+          label="Skip the marks"
+          on={skipsMarks}
+          onPress={() => world.controls.setState({ skipsMarks: !skipsMarks })}
+        />
+      )}
     </Section>
   );
 }

@@ -13,12 +13,12 @@ export interface PanelProps {
   runtime: Runtime;
 }
 
-export function useSimulatedTime({ services: { clock } }: Simulator): number {
-  const [now, setNow] = useState(() => clock.now());
+export function useSimulatedTime({ world }: Simulator): number {
+  const [now, setNow] = useState(world.getTime);
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), 500);
+    const timer = setInterval(() => setNow(world.getTime()), 500);
     return () => clearInterval(timer);
-  }, [clock]);
+  }, [world]);
   return now;
 }
 

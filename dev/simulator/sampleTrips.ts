@@ -11,13 +11,13 @@ const SAMPLES = [
   { name: "Sunday drift", daysAgo: 11, minutes: 70, strength: 0.5 },
 ];
 
-export async function loadSampleTrips({ services, logbook }: Runtime, breeze: Breeze): Promise<void> {
+export async function loadSampleTrips({ services, tripRepository }: Runtime, breeze: Breeze): Promise<void> {
   const today = Math.floor(services.clock.now() / DAY_MS) * DAY_MS;
   for (const { name, daysAgo, minutes, strength } of SAMPLES) {
     const startT = today - daysAgo * DAY_MS + 16 * HOUR_MS;
     const sail = new DaySail(() => ({ ...breeze, speedKn: breeze.speedKn * strength }), CASTING_OFF, daysAgo);
     const points = atOnce(buildTrack(sail.fixesBetween(startT, startT + minutes * MINUTE_MS)));
     const bytes = new TextEncoder().encode(atOnce(writeGpx(name, points)));
-    await importGpx(services, logbook, { name, sizeBytes: bytes.length, read: async () => bytes });
+    await importGpx(services, tripRepository, { name, sizeBytes: bytes.length, read: async () => bytes });
   }
 }

@@ -2,13 +2,16 @@ import type { LocationAccess } from "@tackwake/mobile/src/platform/location/loca
 import type { Fix } from "@tackwake/sailing";
 import { createJSONStorage, persist, type StateStorage } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { type ClockSetting, REAL_TIME } from "../stand-ins/devClock";
+import { readClock } from "../stand-ins/devClock";
+import type { DevServerClient } from "./devServerClient";
 import type { Breeze } from "./dinghy";
 import { CASTING_OFF, type SailProgress } from "./routes";
 
 /** What the panel sets. */
 export interface Controls extends LocationAccess {
-  route: "sail" | "gpx" | "device";
+  /** "course" sails the app's active course, and the day sail while there is none. */
+  route: "course" | "sail" | "gpx" | "device";
+  skipsMarks: boolean;
   /** When the GPX route began. It waits for Start. */
   replayStartT: number | null;
   breeze: Breeze;
@@ -17,10 +20,14 @@ export interface Controls extends LocationAccess {
   locked: boolean;
   gpsSignal: boolean;
   diskFull: boolean;
+  isClockWrong: boolean;
+  hasGermanVoice: boolean;
+  allowsPhotos: boolean;
 }
 
 const DEFAULTS: Controls = {
-  route: "sail",
+  route: "course",
+  skipsMarks: false,
   replayStartT: null,
   breeze: { dirDeg: 0, speedKn: 12 },
   windService: "answers",
@@ -28,30 +35,42 @@ const DEFAULTS: Controls = {
   locked: false,
   gpsSignal: true,
   diskFull: false,
+  isClockWrong: false,
+  hasGermanVoice: true,
+  allowsPhotos: true,
   permission: "always",
   precise: true,
   switchedOn: true,
 };
 
+interface Observations {
+  gpsMode: string;
+  awake: boolean;
+  soundLog: string[];
+  notificationTitle: string | null;
+}
+
 /** The simulated world, which outlasts a reload as the real one would. */
 export interface World {
   controls: StoreApi<Controls>;
-  clock: StoreApi<ClockSetting>;
+  server: DevServerClient;
+  /** The dev clock, which the server and every browser share. */
+  getTime(): number;
   sail: StoreApi<SailProgress>;
   gpx: StoreApi<{ name: string; fixes: Fix[] }>;
   /** What the app has asked of the phone. */
-  observed: StoreApi<{ gpsMode: string; awake: boolean }>;
+  observed: StoreApi<Observations>;
   loaded: Promise<unknown>;
 }
 
-export function createWorld(keyValues: StateStorage): World {
-  const loading: unknown[] = [];
+export function createWorld(keyValues: StateStorage, server: DevServerClient): World {
+  const loading: unknown[] = [server.ready];
   const storage = createJSONStorage(() => ({
     ...keyValues,
     // A route too long for the browser's storage is only forgotten on reload.
     setItem: (key, value) => Promise.allSettled([keyValues.setItem(key, value)]),
   }));
-  function kept<State>(name: string, initial: State): StoreApi<State> {
+  function createPersistedStore<State>(name: string, initial: State): StoreApi<State> {
     const store = createStore(
       persist<State, [], [], unknown>(() => initial, {
         name: `simulator-${name}`,
@@ -63,11 +82,17 @@ export function createWorld(keyValues: StateStorage): World {
     return store;
   }
   return {
-    controls: kept("controls", DEFAULTS),
-    clock: kept("clock", REAL_TIME),
-    sail: kept("sail", CASTING_OFF),
-    gpx: kept("gpx", { name: "", fixes: [] as Fix[] }),
-    observed: createStore<{ gpsMode: string; awake: boolean }>(() => ({ gpsMode: "off", awake: false })),
+    controls: createPersistedStore("controls", DEFAULTS),
+    server,
+    getTime: () => readClock(server.state.getState().clock),
+    sail: createPersistedStore("sail", CASTING_OFF),
+    gpx: createPersistedStore("gpx", { name: "", fixes: [] as Fix[] }),
+    observed: createStore<Observations>(() => ({
+      gpsMode: "off",
+      awake: false,
+      soundLog: [],
+      notificationTitle: null,
+    })),
     loaded: Promise.all(loading),
   };
 }

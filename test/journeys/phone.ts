@@ -15,90 +15,90 @@ export class Phone {
     this.panel = page.getByRole("complementary", { name: "Simulator" });
   }
 
-  control(name, role = "button") {
+  getControl(name, role = "button") {
     return this.app.getByRole(role, { name, exact: true });
   }
 
-  tap(name, role?) {
-    return this.control(name, role).click();
+  tapControl(name, role?) {
+    return this.getControl(name, role).click();
   }
 
-  text(text) {
+  getText(text) {
     return this.app.getByText(text).filter({ visible: true });
   }
 
-  sees(text, options?) {
-    return expect(this.text(text).first()).toBeVisible(options);
+  expectText(text, options?) {
+    return expect(this.getText(text).first()).toBeVisible(options);
   }
 
   async openTab(name) {
-    await this.tap(name, "tab");
-    await expect(this.control(name, "tab")).toHaveAttribute("aria-selected", "true");
+    await this.tapControl(name, "tab");
+    await expect(this.getControl(name, "tab")).toHaveAttribute("aria-selected", "true");
   }
 
   async chooseFromMenu(name) {
-    await this.tap("More");
-    await this.tap(name, "menuitem");
+    await this.tapControl("More");
+    await this.tapControl(name, "menuitem");
   }
 
-  figure(label) {
+  getFigure(label) {
     return this.app.getByRole("group", { name: new RegExp(`^${label}: `) }).last();
   }
 
-  async reading(label) {
-    return parseFloat((await this.figure(label).getAttribute("aria-label")).split(": ")[1]);
+  async readFigure(label) {
+    return parseFloat((await this.getFigure(label).getAttribute("aria-label")).split(": ")[1]);
   }
 
-  async simulate(...labels) {
+  async clickPanel(...labels) {
     for (const label of labels) await this.panel.getByText(label, { exact: true }).click();
   }
 
-  async pick(open: () => Promise<void>, content, name = "track.gpx", mimeType = "application/gpx+xml") {
+  async pickFile(open: () => Promise<void>, content, name = "track.gpx", mimeType = "application/gpx+xml") {
     const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), open()]);
     await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
   }
 
-  async download(button) {
-    const [download] = await Promise.all([this.page.waitForEvent("download"), this.tap(button)]);
+  async downloadFile(button) {
+    const [download] = await Promise.all([this.page.waitForEvent("download"), this.tapControl(button)]);
     return readFile(await download.path());
   }
 
   async importGpx(content, name?) {
     await this.openTab("Trips");
-    await this.pick(() => this.tap("Import GPX"), content, name);
+    await this.pickFile(() => this.tapControl("Import GPX"), content, name);
   }
 
   async setRoute(fixes) {
-    await this.pick(() => this.simulate("GPX file…"), gpx(trk(fixes)));
+    await this.pickFile(() => this.clickPanel("GPX file…"), gpx(trk(fixes)));
     await expect(this.panel).toContainText("waits for Start");
   }
 
-  async start() {
-    await this.tap("Start");
-    await expect(this.control("Stop")).toBeVisible();
+  async startRecording() {
+    await this.tapControl("Start");
+    await expect(this.getControl("Stop")).toBeVisible();
   }
 
-  async sailToTheEnd() {
-    await this.simulate("×100");
+  async playRouteToEnd() {
+    await this.clickPanel("×100");
     await expect(this.panel).toContainText("is sailed to its end");
-    await this.simulate("×1");
+    await this.clickPanel("×1");
   }
 
   async stopAndSave(retention = "Permanent") {
-    await this.tap("Stop");
-    await this.tap(retention, "radio");
-    await this.tap("Save");
-    await expect(this.control("Export GPX")).toBeVisible();
+    await this.tapControl("Stop");
+    await this.tapControl(retention, "radio");
+    await this.tapControl("Save");
+    await expect(this.getControl("Export GPX")).toBeVisible();
   }
 
-  async record(fixes, retention?) {
+  async recordTrip(fixes, retention?) {
     await this.setRoute(fixes);
-    await this.start();
-    await this.sailToTheEnd();
+    await this.startRecording();
+    await this.playRouteToEnd();
     await this.stopAndSave(retention);
   }
 
-  async drag(target: Locator, [fromX, fromY], [toX, toY]) {
+  async dragWithin(target: Locator, [fromX, fromY], [toX, toY]) {
     const { x, y, width, height } = await target.boundingBox();
     await this.page.mouse.move(x + fromX * width, y + fromY * height);
     await this.page.mouse.down();
@@ -107,8 +107,8 @@ export class Phone {
   }
 
   /** The speed colours that are really drawn on a map, from left to right, without its legend. */
-  async heatColours(mapName) {
-    const { data, width, height } = PNG.sync.read(await this.control(mapName, "region").screenshot());
+  async readHeatColours(mapName) {
+    const { data, width, height } = PNG.sync.read(await this.getControl(mapName, "region").screenshot());
     const found = new Set();
     for (let x = 0; x < width; x++) {
       for (let y = 0; y < height - 60; y++) {

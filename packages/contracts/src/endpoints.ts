@@ -18,6 +18,8 @@ import { trackPositionSchema } from "./socket";
 export const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 export const TRACK_BODY_LIMIT_BYTES = 10 * 1024 * 1024;
 export const MAX_PAGE_INDEX = 200;
+const DEFAULT_TIMEOUT_MS = 15_000;
+const TRACK_TIMEOUT_MS = 120_000;
 
 export interface Endpoint {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
@@ -26,6 +28,7 @@ export interface Endpoint {
   /** True if the endpoint also answers without a bearer token. */
   allowsGuests?: true;
   bodyLimitBytes?: number;
+  timeoutMs?: number;
   input: z.ZodType<object>;
   output: z.ZodType<object>;
 }
@@ -101,6 +104,7 @@ export const endpoints = {
     method: "POST",
     path: "/api/courses/:id/leaderboard",
     bodyLimitBytes: TRACK_BODY_LIMIT_BYTES,
+    timeoutMs: TRACK_TIMEOUT_MS,
     input: byId.extend({
       tripId: idSchema,
       elapsedS: z.int32().min(1),
@@ -140,6 +144,7 @@ export const endpoints = {
     method: "PATCH",
     path: "/api/races/:id/entry",
     bodyLimitBytes: TRACK_BODY_LIMIT_BYTES,
+    timeoutMs: TRACK_TIMEOUT_MS,
     input: byId.extend({ tripId: idSchema, retiredAt: timestampSchema.nullable(), track: uploadedTrack }),
     output: empty,
   },
@@ -168,6 +173,7 @@ export const endpoints = {
   listPositions: {
     method: "POST",
     path: "/api/rooms/positions",
+    timeoutMs: TRACK_TIMEOUT_MS,
     allowsGuests: true,
     input: z.object({
       ticket: secretSchema,
@@ -187,14 +193,15 @@ export type EndpointOutput<Name extends EndpointName> = z.output<(typeof endpoin
 export interface HttpRequest {
   method: Endpoint["method"];
   path: string;
+  timeoutMs: number;
   query?: Record<string, unknown>;
   body?: Record<string, unknown>;
 }
 
 export function buildRequest<Name extends EndpointName>(name: Name, input: EndpointInput<Name>): HttpRequest {
-  const { method, path } = endpoints[name];
+  const { method, path, timeoutMs = DEFAULT_TIMEOUT_MS }: Endpoint = endpoints[name];
   const { id, ...fields } = input as Record<string, unknown>;
-  const request = { method, path: path.replace(":id", encodeURIComponent(String(id))) };
+  const request = { method, timeoutMs, path: path.replace(":id", encodeURIComponent(String(id))) };
   return method === "GET" || method === "DELETE"
     ? { ...request, query: fields }
     : { ...request, body: fields };

@@ -58,7 +58,7 @@ export function* analyseTrip(points: readonly TrackPoint[], wind: KnownWind): Wo
   };
 }
 
-function* chooseWind(
+export function* chooseWind(
   ways: readonly Way[],
   { samples, sailorDeg }: KnownWind,
 ): Work<{ windBasis: WindBasis; windAt: WindDirection | null }> {

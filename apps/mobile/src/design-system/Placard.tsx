@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
-import { messageFor } from "../messages/problem";
+import { getErrorMessage } from "../messages/errors";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Card, Column } from "./Stack";
@@ -48,7 +48,7 @@ export function Loading({ label }: { label: string }): ReactElement {
 
 export function Failed({ error, retry }: { error: unknown; retry(): unknown }): ReactElement {
   return (
-    <Placard icon="alert-circle-outline" {...messageFor(error)}>
+    <Placard icon="alert-circle-outline" {...getErrorMessage(error)}>
       <Button look="primary" label="Try again" onPress={retry} />
     </Placard>
   );

@@ -17,10 +17,13 @@ interface ScreenProps {
 /** A screen above the tabs, with a way back. */
 export function Screen({ title, subtitle, actions, children }: ScreenProps): ReactElement {
   const navigation = useNavigation();
+  // A link can open a screen with nothing beneath it.
+  const goBack = (): void =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.reset({ routes: [{ name: "Tabs" }] });
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: useSafeAreaInsets().top }}>
       <Row gap={0} style={styles.header}>
-        <RoundButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+        <RoundButton icon="arrow-back" label="Back" onPress={goBack} />
         <Column grow style={styles.titles}>
           <Text variant="title" role="heading" numberOfLines={1}>
             {title}

@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 import { BackHandler, Platform, Pressable, StyleSheet } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
 import { RoundButton } from "./Button";
 import { Icon } from "./Icon";
 import { Row } from "./Stack";
@@ -11,53 +12,62 @@ import { useColours } from "./useColours";
 
 const HOLD_MS = 1000;
 
-/** Spray taps a screen. Locked, it can still be read, and only a long press on the bar opens it. */
+/** Shared by all screens, so that the lock holds when the gun moves the app from Timer to Record. */
+const useTouchLock = create(() => ({ isLocked: false }));
+
+function unlockScreen(): void {
+  useTouchLock.setState({ isLocked: false });
+}
+
 export function TouchLock({ floating }: { floating?: boolean }): ReactElement {
-  const [locked, setLocked] = useState(false);
+  const { isLocked } = useTouchLock();
+  return (
+    <RoundButton
+      floating={floating}
+      active={isLocked}
+      icon={isLocked ? "lock-closed" : "lock-closed-outline"}
+      label="Lock the screen"
+      onPress={() => useTouchLock.setState({ isLocked: true })}
+    />
+  );
+}
+
+/** Blocks taps from spray. The screen stays readable, and only a long press on the bar unlocks it. */
+export function TouchShield(): ReactElement | null {
+  const { isLocked } = useTouchLock();
   const { primary, tertiary } = useColours();
   const marginBottom = space.two + useSafeAreaInsets().bottom;
-  const unlock = (): void => setLocked(false);
 
   useEffect(() => {
-    if (!locked || Platform.OS !== "android") return;
-    const swallowBack = BackHandler.addEventListener("hardwareBackPress", () => true);
-    return () => swallowBack.remove();
-  }, [locked]);
+    if (!isLocked || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => true);
+    return () => subscription.remove();
+  }, [isLocked]);
 
+  if (!isLocked) return null;
   return (
-    <>
-      <RoundButton
-        floating={floating}
-        active={locked}
-        icon={locked ? "lock-closed" : "lock-closed-outline"}
-        label="Lock the screen"
-        onPress={() => setLocked(true)}
-      />
-      {locked && (
-        <Portal>
-          <Pressable accessible={false} tabIndex={-1} style={styles.shield}>
-            <Pressable
-              role="button"
-              delayLongPress={HOLD_MS}
-              onLongPress={unlock}
-              accessibilityActions={[{ name: "activate" }]}
-              onAccessibilityAction={unlock}
-              style={({ pressed }) => [
-                styles.bar,
-                { marginBottom, backgroundColor: pressed ? tertiary : primary },
-              ]}
-            >
-              <Row>
-                <Icon name="lock-closed" colour="onPrimary" />
-                <Text variant="button" colour="onPrimary" selectable={false}>
-                  Hold to unlock
-                </Text>
-              </Row>
-            </Pressable>
-          </Pressable>
-        </Portal>
-      )}
-    </>
+    <Portal>
+      <Pressable accessible={false} tabIndex={-1} style={styles.shield}>
+        <Pressable
+          role="button"
+          delayLongPress={HOLD_MS}
+          onLongPress={unlockScreen}
+          accessibilityActions={[{ name: "activate" }]}
+          onAccessibilityAction={unlockScreen}
+          style={({ pressed }) => [
+            styles.bar,
+            { marginBottom, backgroundColor: pressed ? tertiary : primary },
+          ]}
+        >
+          <Row>
+            <Icon name="lock-closed" colour="onPrimary" />
+            <Text variant="button" colour="onPrimary" selectable={false}>
+              Hold to unlock
+            </Text>
+          </Row>
+        </Pressable>
+      </Pressable>
+    </Portal>
   );
 }
 

@@ -1,6 +1,23 @@
 /** Blue, green, yellow, orange, red: one for each speed band, in light and dark alike. */
 export const HEAT_COLOURS = ["#1E6BE6", "#12A150", "#F5C400", "#F57A00", "#E02B2B"] as const;
 
+/** Distinct from each other, and visible on the sea in both themes. */
+export const FLEET_COLOURS = [
+  "#7C5CFF",
+  "#009E9E",
+  "#E66F00",
+  "#6B8E23",
+  "#2F80ED",
+  "#E0457B",
+  "#B8860B",
+  "#1FA463",
+  "#A855C7",
+  "#E5484D",
+  "#3D8FB0",
+  "#B06A4A",
+] as const;
+export const COMPARISON_COLOURS = ["#2F80ED", "#F57A00"] as const;
+
 export const LIGHT = {
   surface: "#FFFFFF",
   surfaceVariant: "#EDF2F6",

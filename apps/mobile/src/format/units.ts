@@ -1,6 +1,5 @@
+import type { UnitPref } from "@tackwake/contracts";
 import { NAUTICAL_MILE_M } from "@tackwake/sailing";
-
-export type UnitPref = "kn" | "kmh";
 
 /** A figure and its unit, apart so that they can be set in different type. */
 export interface Reading {

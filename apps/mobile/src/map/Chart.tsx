@@ -9,7 +9,7 @@ import { useColours } from "../design-system/useColours";
 import { HeatLegend, MapCredit, ScaleBar } from "./ChartMargin";
 import { graticuleAround, graticuleOverlay } from "./graticule";
 import { MapCanvas } from "./MapCanvas";
-import type { Overlay } from "./scene";
+import type { MapLabel, Overlay } from "./scene";
 import { useBasemap } from "./useBasemap";
 import type { Viewport } from "./useViewport";
 
@@ -17,7 +17,8 @@ interface ChartProps {
   label: string;
   viewport: Viewport;
   overlays: readonly Overlay[];
-  onTap?(place: LatLon): void;
+  labels?: readonly MapLabel[];
+  onTap?(position: LatLon): void;
   pills?: ReactNode;
   banners?: ReactNode;
   buttons?: ReactNode;
@@ -29,6 +30,7 @@ export function Chart({
   label,
   viewport,
   overlays,
+  labels = [],
   onTap,
   pills,
   banners,
@@ -66,6 +68,7 @@ export function Chart({
         <MapCanvas
           ground={ground}
           overlays={[graticule, ...overlays]}
+          labels={labels}
           camera={aim}
           onSettle={onSettle}
           onDrag={onDrag}

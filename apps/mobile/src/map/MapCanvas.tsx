@@ -5,11 +5,20 @@ import {
   Layer,
   type LayerProps,
   Map,
+  Marker,
   type StyleSpecification,
 } from "@maplibre/maplibre-react-native";
 import { memo, type ReactElement, useState } from "react";
 import { WHOLE_SEA } from "./camera";
-import { GLIDE_MS, type MapCanvasProps, type Overlay, placedLayers, SOURCE_TOLERANCE } from "./scene";
+import { MapLabelView } from "./MapLabelView";
+import {
+  GLIDE_MS,
+  LABEL_OFFSETS,
+  type MapCanvasProps,
+  type Overlay,
+  placedLayers,
+  SOURCE_TOLERANCE,
+} from "./scene";
 import { SPRITES } from "./sprites";
 
 const IMAGES = Object.fromEntries(
@@ -29,6 +38,7 @@ const DrawnOverlay = memo(function DrawnOverlay({ overlay }: { overlay: Overlay 
 export function MapCanvas({
   ground,
   overlays,
+  labels,
   camera,
   onSettle,
   onDrag,
@@ -58,12 +68,24 @@ export function MapCanvas({
           center: [camera.lon, camera.lat],
           zoom: camera.zoom,
           duration: GLIDE_MS,
-          easing: "ease",
+          easing: "linear",
         })}
       />
       <Images images={IMAGES} />
       {overlays.map((overlay) => (
         <DrawnOverlay key={overlay.id} overlay={overlay} />
+      ))}
+      {labels.map(({ id, lat, lon, anchor, text, kind }) => (
+        <Marker
+          key={id + anchor}
+          lngLat={[lon, lat]}
+          anchor={anchor}
+          offset={LABEL_OFFSETS[anchor]}
+          // A marker consumes the tap that the map would otherwise get.
+          onPress={() => onTap?.({ lat, lon })}
+        >
+          <MapLabelView text={text} kind={kind} />
+        </Marker>
       ))}
     </Map>
   );

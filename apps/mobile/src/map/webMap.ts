@@ -1,5 +1,11 @@
 import { Asset } from "expo-asset";
-import { type GeoJSONSource, type LayerSpecification, Map, type StyleSpecification } from "maplibre-gl";
+import {
+  type GeoJSONSource,
+  type LayerSpecification,
+  Map,
+  type Marker,
+  type StyleSpecification,
+} from "maplibre-gl";
 import type { Camera } from "./camera";
 import { GLIDE_MS, type MapCanvasProps, type Overlay, placedLayers, SOURCE_TOLERANCE } from "./scene";
 import { SPRITES } from "./sprites";
@@ -74,8 +80,17 @@ export class WebMap {
   }
 
   moveTo({ lon, lat, zoom }: Camera): void {
+    // maplibre-gl ignores a resize that comes with its first frame.
+    const { clientWidth, clientHeight } = this.map.getContainer();
+    const canvas = this.map.getCanvas();
+    if (clientWidth > 0 && (canvas.clientWidth !== clientWidth || canvas.clientHeight !== clientHeight))
+      this.map.resize();
     const near = Math.abs(zoom - this.map.getZoom()) < FURTHEST_GLIDE;
     this.map.easeTo({ center: [lon, lat], zoom, duration: near ? GLIDE_MS : 0, easing: (share) => share });
+  }
+
+  addMarker(marker: Marker): void {
+    marker.addTo(this.map);
   }
 
   remove(): void {

@@ -6,13 +6,15 @@ import { ConfirmDialog } from "../design-system/Confirm";
 import { useFontsSettled } from "../design-system/fonts";
 import { ThemeProvider } from "../design-system/ThemeProvider";
 import { Toasts } from "../design-system/Toasts";
+import { TouchShield } from "../design-system/TouchLock";
 import { useColours } from "../design-system/useColours";
+import { tell } from "../messages/tell";
 import { Navigator } from "./Navigator";
-import { type Runtime, startChores } from "./runtime";
+import type { Runtime } from "./runtime";
 import { RuntimeProvider } from "./RuntimeProvider";
 
 export function Root({ runtime }: { runtime: Runtime }): ReactElement {
-  useEffect(() => startChores(runtime), [runtime]);
+  useEffect(() => runtime.notices.subscribe(({ message }) => message && tell(message)), [runtime]);
   const fontsSettled = useFontsSettled();
   return (
     <GestureHandlerRootView role="main" style={{ flex: 1, backgroundColor: useColours().surface }}>
@@ -24,6 +26,7 @@ export function Root({ runtime }: { runtime: Runtime }): ReactElement {
               <Navigator />
               <ConfirmDialog />
               <Toasts />
+              <TouchShield />
             </ThemeProvider>
           </RuntimeProvider>
         </SafeAreaProvider>

@@ -2,7 +2,7 @@ import {
   createMaterialTopTabNavigator,
   type MaterialTopTabNavigationOptions,
 } from "@react-navigation/material-top-tabs";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../design-system/Icon";
 import { Text } from "../design-system/Text";
@@ -12,7 +12,10 @@ import { LiveScreen } from "../features/live/LiveScreen";
 import { ProfileScreen } from "../features/profile/ProfileScreen";
 import { RecordScreen } from "../features/record/RecordScreen";
 import { TripsScreen } from "../features/trips/list/TripsScreen";
+import { startMaintenance } from "./maintenance";
 import type { TabRoutes } from "./routes";
+import { useRuntime } from "./RuntimeProvider";
+import { renderScreenLayout } from "./ScreenBoundary";
 
 const Tab = createMaterialTopTabNavigator<TabRoutes>();
 
@@ -27,9 +30,12 @@ function withIcon(
 }
 
 export function Tabs(): ReactElement {
+  const runtime = useRuntime();
+  useEffect(() => startMaintenance(runtime), [runtime]);
   const { tertiary, outlineVariant } = useColours();
   return (
     <Tab.Navigator
+      screenLayout={renderScreenLayout}
       style={{ paddingTop: useSafeAreaInsets().top }}
       screenOptions={({ route }) => ({
         lazy: true,

@@ -1,5 +1,5 @@
 import { messages } from "../messages/catalogue";
-import { Problem } from "../messages/problem";
+import { UserFacingError } from "../messages/errors";
 import { createQueue } from "../platform/queue";
 import type { Sql } from "../platform/sqlite/sql";
 import { MIGRATIONS } from "./migrations";
@@ -48,7 +48,7 @@ async function inTransaction<Result>(sql: Sql, job: Job<Result>): Promise<Result
 async function migrate(sql: Sql): Promise<void> {
   await sql.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
   const [stored] = await sql.getAllAsync<{ user_version: number }>("PRAGMA user_version", []);
-  if (stored!.user_version > MIGRATIONS.length) throw new Problem(messages.newerDatabase);
+  if (stored!.user_version > MIGRATIONS.length) throw new UserFacingError(messages.newerDatabase);
   for (let version = stored!.user_version; version < MIGRATIONS.length; version++) {
     await inTransaction(sql, () =>
       sql.execAsync(`${MIGRATIONS[version]} PRAGMA user_version = ${version + 1}`),

@@ -29,3 +29,33 @@ export async function readFixes(database: Database, tripId: string): Promise<Fix
     if (page.length < FIXES_PER_PAGE) return fixes;
   }
 }
+
+/** Returns 0 for a trip without fixes. */
+export async function findLastSeq(sql: Sql, tripId: string): Promise<number> {
+  const [row] = await sql.getAllAsync<{ seq: number | null }>(
+    "SELECT max(seq) AS seq FROM trackPoints WHERE tripId = ? AND seq IS NOT NULL",
+    [tripId],
+  );
+  return row?.seq ?? 0;
+}
+
+export async function findLastSeqBefore(sql: Sql, tripId: string, t: number): Promise<number> {
+  const [row] = await sql.getAllAsync<{ seq: number }>(
+    "SELECT seq FROM trackPoints WHERE tripId = ? AND t < ? ORDER BY t DESC LIMIT 1",
+    [tripId, t],
+  );
+  return row?.seq ?? 0;
+}
+
+export function readFixesBySeq(
+  sql: Sql,
+  tripId: string,
+  range: { afterSeq: number; lastSeq: number },
+): Promise<Fix[]> {
+  // Without the hint, SQLite scans the whole trip by its primary key.
+  return sql.getAllAsync(
+    `SELECT t, lat, lon, speedKn, cogDeg, accuracyM FROM trackPoints INDEXED BY trackPointsByArrival
+     WHERE tripId = ? AND seq > ? AND seq <= ? ORDER BY seq`,
+    [tripId, range.afterSeq, range.lastSeq],
+  );
+}

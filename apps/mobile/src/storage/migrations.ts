@@ -15,6 +15,7 @@ export const MIGRATIONS: readonly string[] = [
     state TEXT NOT NULL CHECK (state IN ('recording', 'saved', 'expired')),
     retention TEXT NOT NULL DEFAULT 'permanent' CHECK (retention IN ('permanent', 'h48')),
     expiresAt INTEGER CHECK ((expiresAt IS NULL) = (retention = 'permanent')),
+    isRetentionPending INTEGER NOT NULL DEFAULT 0,
     trimFromT INTEGER,
     trimToT INTEGER,
     sailorWindDeg INTEGER,
@@ -79,7 +80,64 @@ export const MIGRATIONS: readonly string[] = [
     tripId TEXT NOT NULL REFERENCES trips ON DELETE CASCADE,
     startedAt INTEGER NOT NULL,
     aliveAt INTEGER NOT NULL,
-    stoppedAt INTEGER
+    stoppedAt INTEGER,
+    fixShiftMs INTEGER NOT NULL
+  );
+
+  CREATE TABLE activeState (
+    name TEXT PRIMARY KEY CHECK (name IN ('countdown', 'course', 'race', 'share')),
+    json TEXT NOT NULL
+  );
+
+  CREATE TABLE tripCourses (
+    tripId TEXT NOT NULL REFERENCES trips ON DELETE CASCADE,
+    courseId TEXT NOT NULL,
+    raceId TEXT NOT NULL,
+    userId TEXT NOT NULL,
+    course TEXT NOT NULL,
+    fromT INTEGER,
+    toT INTEGER,
+    progress TEXT NOT NULL,
+    bestStartT INTEGER,
+    bestFinishT INTEGER,
+    PRIMARY KEY (tripId, courseId, raceId)
+  );
+  CREATE INDEX tripCoursesByCourse ON tripCourses (courseId, userId);
+
+  CREATE TABLE races (
+    id TEXT PRIMARY KEY,
+    userId TEXT NOT NULL,
+    tripId TEXT REFERENCES trips ON DELETE SET NULL,
+    ticket TEXT NOT NULL,
+    createdAt INTEGER NOT NULL,
+    room TEXT NOT NULL
+  );
+  CREATE INDEX racesByTrip ON races (tripId, createdAt);
+  CREATE INDEX racesByUser ON races (userId, createdAt);
+
+  CREATE TABLE fleetPositions (
+    tripId TEXT NOT NULL REFERENCES trips ON DELETE CASCADE,
+    trackId INTEGER NOT NULL,
+    t INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    speedKn REAL,
+    cogDeg REAL,
+    PRIMARY KEY (tripId, trackId, t) ON CONFLICT IGNORE
+  ) WITHOUT ROWID;
+  CREATE INDEX fleetPositionsByTime ON fleetPositions (t);
+
+  CREATE TABLE watchTrips (
+    tripId TEXT PRIMARY KEY,
+    byteCount INTEGER NOT NULL
+  );
+
+  CREATE TABLE responseCache (
+    userId TEXT NOT NULL,
+    key TEXT NOT NULL,
+    json TEXT NOT NULL,
+    fetchedAt INTEGER NOT NULL,
+    PRIMARY KEY (userId, key)
   );
   `,
 ];

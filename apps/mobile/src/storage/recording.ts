@@ -1,31 +1,28 @@
 import type { Sql } from "../platform/sqlite/sql";
 
-/** The trip in progress. Its times are the phone's, not the receiver's. */
+/** The trip in progress. Its times are on the phone's clock, not the receiver's. */
 export interface Recording {
   tripId: string;
   startedAt: number;
-  /** When it last showed signs of life, which tells a short crash from a flat battery. */
+  /** The time of the last write, which distinguishes a short crash from a flat battery. */
   aliveAt: number;
   /** Set between Stop and Save. */
   stoppedAt: number | null;
+  /** Added to each fix's time, to cancel changes of the phone's clock during the trip. */
+  fixShiftMs: number;
 }
 
+const COLUMNS = "tripId, startedAt, aliveAt, stoppedAt, fixShiftMs";
+
 export async function readRecording(sql: Sql): Promise<Recording | null> {
-  const [recording] = await sql.getAllAsync<Recording>(
-    "SELECT tripId, startedAt, aliveAt, stoppedAt FROM recording",
-    [],
-  );
+  const [recording] = await sql.getAllAsync<Recording>(`SELECT ${COLUMNS} FROM recording`, []);
   return recording ?? null;
 }
 
-export async function writeRecording(
-  sql: Sql,
-  { tripId, startedAt, aliveAt, stoppedAt }: Recording,
-): Promise<void> {
-  await sql.runAsync(
-    "REPLACE INTO recording (onlyRow, tripId, startedAt, aliveAt, stoppedAt) VALUES (1, ?, ?, ?, ?)",
-    [tripId, startedAt, aliveAt, stoppedAt],
-  );
+export async function writeRecording(sql: Sql, recording: Recording): Promise<void> {
+  const { tripId, startedAt, aliveAt, stoppedAt, fixShiftMs } = recording;
+  const values = [tripId, startedAt, aliveAt, stoppedAt, fixShiftMs];
+  await sql.runAsync(`REPLACE INTO recording (onlyRow, ${COLUMNS}) VALUES (1, ?, ?, ?, ?, ?)`, values);
 }
 
 export async function clearRecording(sql: Sql): Promise<void> {

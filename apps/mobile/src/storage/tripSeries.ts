@@ -1,3 +1,4 @@
+import type { TrackPosition } from "@tackwake/contracts";
 import type { Fix, Maneuver, Timed, WindSample } from "@tackwake/sailing";
 import type { Sql, SqlValue } from "../platform/sqlite/sql";
 
@@ -70,4 +71,13 @@ export const maneuvers = new TripSeries<Maneuver>("maneuvers", [
   "twaBeforeDeg",
   "twaAfterDeg",
   "lostM",
+]);
+
+export const fleetPositions = new TripSeries<TrackPosition>("fleetPositions", [
+  "trackId",
+  "t",
+  "lat",
+  "lon",
+  "speedKn",
+  "cogDeg",
 ]);

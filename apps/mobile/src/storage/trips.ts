@@ -17,6 +17,8 @@ export interface Trip extends Omit<TripAnalysis, "maneuvers"> {
   state: "recording" | "saved" | "expired";
   retention: Retention;
   expiresAt: number | null;
+  /** 1 for a watch trip whose retention the sailor has not chosen yet. */
+  isRetentionPending: 0 | 1;
   trimFromT: number | null;
   trimToT: number | null;
   sailorWindDeg: number | null;
@@ -28,10 +30,10 @@ export interface Trip extends Omit<TripAnalysis, "maneuvers"> {
 
 export type NewTrip = Pick<Trip, "id" | "source" | "state" | "startedAt" | "endedAt"> & Partial<Trip>;
 
-export async function insertTrip(sql: Sql, trip: NewTrip): Promise<void> {
+export async function insertTripIfMissing(sql: Sql, trip: NewTrip): Promise<void> {
   const columns = Object.keys(trip);
   await sql.runAsync(
-    `INSERT INTO trips (${columns.join()}) VALUES (${columns.map(() => "?").join()})`,
+    `INSERT INTO trips (${columns.join()}) VALUES (${columns.map(() => "?").join()}) ON CONFLICT (id) DO NOTHING`,
     Object.values(trip),
   );
 }

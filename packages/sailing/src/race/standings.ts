@@ -24,15 +24,14 @@ export interface Standing<Boat> {
 
 /**
  * Orders the fleet: finishers by time, then racing boats by marks rounded and distance to sail, then the rest.
- * Without `windFromDeg`, the first leg is taken to be a beat, as a race committee lays it.
+ * The first leg is taken to point into the wind, as a race committee lays it, so every phone gets the same order.
  */
 export function getStandings<Boat extends RacingBoat>(
   course: CourseGeometry,
   boats: readonly Boat[],
-  windFromDeg: number | null,
 ): Standing<Boat>[] {
   const waypoints = getWaypoints(course);
-  const windDeg = windFromDeg ?? bearingDeg(waypoints[0]!, waypoints[1]!);
+  const windDeg = bearingDeg(waypoints[0]!, waypoints[1]!);
   const lengthsAfterLegM = waypoints.map((_, index) => getPathLengthM(waypoints.slice(index + 1)));
 
   const finishers = boats.filter(isCleanFinish).sort((a, b) => a.finishT - b.finishT);

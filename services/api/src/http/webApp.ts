@@ -2,7 +2,7 @@ import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 
 /** The paths of the links that the app shares. */
-const LINK_PATHS = ["/live/:ticket", "/race/:ticket"];
+export const LINK_PATHS = ["/live/:ticket", "/race/:ticket"];
 const CONTENT_HASH = /[-.][0-9a-f]{32}\./;
 
 export async function registerWebApp(app: FastifyInstance, webDirectory: string): Promise<void> {

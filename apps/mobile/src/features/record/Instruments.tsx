@@ -12,6 +12,8 @@ import { useOnline } from "../../platform/useServices";
 import { useNow, useWhileSeen } from "../../platform/useWhileSeen";
 import { useUnits } from "../../preferences/usePreferences";
 import type { Recording } from "../../storage/recording";
+import { SoloGuidance } from "../courses/SoloCourseStatus";
+import { useSoloCourse } from "../courses/useCourses";
 import { WindLine } from "../trips/WindLine";
 import { ShiftArrow } from "./ShiftArrow";
 import { useCurrentFix } from "./useCurrentFix";
@@ -25,14 +27,16 @@ export function Instruments({ recording }: { recording: Recording | null }): Rea
   const online = useOnline();
   const { boat, distanceM, shift } = useWhileSeen(recorder.live.state);
   const wind = useStore(recorder.wind.state);
+  const hasCourse = useStore(useSoloCourse().state, ({ selection }) => selection !== null);
   const fix = useCurrentFix();
   const motion = fix && isUsable(fix) ? (boat ?? fix) : null;
 
   return (
     <Column gap={space.one} style={styles.instruments}>
-      <Row spread>
+      <SoloGuidance />
+      <Row spread style={styles.speedRow}>
         <Figure
-          size="hero"
+          size={hasCourse ? "figure" : "hero"}
           label="Speed"
           reading={motion?.speedKn == null ? NO_READING : units.speed(motion.speedKn)}
         />
@@ -80,5 +84,7 @@ export function MoreInstruments({ recording }: { recording: Recording | null }):
 
 const styles = StyleSheet.create({
   instruments: { paddingHorizontal: space.two },
+  // As high as the lifted/headed arrow, so that the sheet does not move when that appears.
+  speedRow: { minHeight: 68 },
   third: { flexGrow: 1, minWidth: "30%" },
 });

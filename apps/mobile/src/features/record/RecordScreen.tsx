@@ -1,13 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 import { Button } from "../../design-system/Button";
 import { Failed } from "../../design-system/Placard";
 import { usePagePadding } from "../../design-system/Screen";
 import { Sheet } from "../../design-system/Sheet";
 import { Column, Row } from "../../design-system/Stack";
 import { space } from "../../design-system/tokens";
+import { ShareLiveButton } from "../live/ShareLive";
 import { Instruments, MoreInstruments } from "./Instruments";
 import { RecordChart } from "./RecordChart";
 import { RetentionPrompt } from "./RetentionPrompt";
@@ -15,52 +16,59 @@ import { useGpsWhileOpen } from "./useCurrentFix";
 import { useRecorder } from "./useRecorder";
 
 const MORE_HEIGHT = 60;
+/** Below this width, in units of the text size, the side buttons have no room for icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
+function RecordControls({ isRecording, isReady }: { isRecording: boolean; isReady: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const recorder = useRecorder();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  return (
+    <Row style={[usePagePadding(), { paddingTop: space.oneAndHalf }]}>
+      <Button
+        grow
+        icon={hasIcons ? "timer-outline" : undefined}
+        label="Timer"
+        onPress={() => navigation.navigate("Timer")}
+      />
+      <Button
+        look="primary"
+        style={{ flexGrow: 4 }}
+        icon={isRecording ? "stop" : "play"}
+        label={isRecording ? "Stop" : "Start"}
+        disabled={!isReady}
+        onPress={() => (isRecording ? recorder.stopRecording() : recorder.startRecording())}
+      />
+      <ShareLiveButton hasIcon={hasIcons} />
+    </Row>
+  );
+}
 
 export function RecordScreen(): ReactElement {
   const recorder = useRecorder();
-  const { restored, restoreError, recording, interrupted } = useStore(
-    recorder.state,
-    useShallow((state) => state),
-  );
-  const [raised, setRaised] = useState(false);
+  const { restored, restoreError, recording, interrupted } = useStore(recorder.state);
+  const [isRaised, setIsRaised] = useState(false);
   const { fontScale } = useWindowDimensions();
-  const padding = usePagePadding();
   useGpsWhileOpen();
-  if (restoreError) return <Failed error={restoreError} retry={() => recorder.recover()} />;
+  if (restoreError) return <Failed error={restoreError} retry={() => recorder.recoverState()} />;
 
-  const sailing = recording?.stoppedAt === null;
-  const controls = (
-    <Row style={[padding, { paddingTop: space.oneAndHalf }]}>
-      {sailing ? (
-        <Button grow look="primary" icon="stop" label="Stop" onPress={() => recorder.stop()} />
-      ) : (
-        <Button
-          grow
-          look="primary"
-          icon="play"
-          label="Start"
-          disabled={!restored}
-          onPress={() => recorder.start()}
-        />
-      )}
-    </Row>
-  );
-
+  const isRecording = recording?.stoppedAt === null;
   return (
     <Column grow>
-      <RecordChart sailing={sailing} />
-      {recording && !sailing ? (
+      <RecordChart isRecording={isRecording} />
+      {recording && !isRecording ? (
         <RetentionPrompt interrupted={interrupted} />
       ) : (
         <Sheet
-          raised={raised}
-          onRaise={setRaised}
+          raised={isRaised}
+          onRaise={setIsRaised}
           restingHeight={0}
           lift={MORE_HEIGHT * fontScale}
           header={<Instruments recording={recording} />}
-          footer={controls}
+          footer={<RecordControls isRecording={isRecording} isReady={restored} />}
         >
-          {raised && <MoreInstruments recording={recording} />}
+          {isRaised && <MoreInstruments recording={recording} />}
         </Sheet>
       )}
     </Column>

@@ -36,11 +36,11 @@ export function RecordBanner(): ReactElement | null {
   if (!warning) return null;
 
   const cures: Record<NonNullable<RecordWarning["cure"]>, WayOut> = {
-    ask: { label: "Allow", onPress: () => recorder.gps.ask() },
+    ask: { label: "Allow", onPress: () => recorder.gps.requestAccess() },
     appSettings: { label: "Settings", onPress: () => openSettings?.("app") },
     locationSettings: { label: "Settings", onPress: () => openSettings?.("location") },
-    restartGps: { label: "Retry", onPress: () => recorder.gps.restart() },
-    retryWrite: { label: "Retry", onPress: () => recorder.recover() },
+    restartGps: { label: "Retry", onPress: () => recorder.gps.restartUpdates() },
+    retryWrite: { label: "Retry", onPress: () => recorder.recoverState() },
   };
   return <Banner floating message={warning.message} wayOut={warning.cure && cures[warning.cure]} />;
 }

@@ -14,6 +14,8 @@ import { messages } from "../../messages/catalogue";
 import { tell } from "../../messages/tell";
 import { useUnits } from "../../preferences/usePreferences";
 import type { Retention } from "../../storage/trips";
+import { useSoloCourse } from "../courses/useCourses";
+import { useConfirmLeavingRace, useRaceSession } from "../race/useRaceSession";
 import { RetentionChoice } from "../trips/RetentionChoice";
 import { useRecorder } from "./useRecorder";
 
@@ -24,8 +26,13 @@ export function RetentionPrompt({ interrupted }: { interrupted: boolean }): Reac
   const { distanceM, durationS, maxSpeedKn } = useStore(recorder.live.state);
   const [retention, setRetention] = useState<Retention>("permanent");
 
-  async function save(): Promise<void> {
-    const tripId = await recorder.save(retention);
+  const confirmLeavingRace = useConfirmLeavingRace();
+  const hasCourse = useStore(useSoloCourse().state, ({ selection }) => selection !== null);
+  const hasRace = useStore(useRaceSession().state, ({ participation }) => Boolean(participation?.boat));
+
+  async function saveTrip(): Promise<void> {
+    if (!(await confirmLeavingRace())) return;
+    const tripId = await recorder.saveRecording(retention);
     if (tripId) navigation.navigate("Trip", { tripId });
     else tell(messages.nothingRecorded);
   }
@@ -42,11 +49,11 @@ export function RetentionPrompt({ interrupted }: { interrupted: boolean }): Reac
           </Text>
         </Column>
         {interrupted && <Banner message={messages.tripInterrupted} />}
-        <RetentionChoice value={retention} onChange={setRetention} />
+        <RetentionChoice mayHoldTime={hasCourse || hasRace} value={retention} onChange={setRetention} />
         {/* "Keep recording" lies where Stop was, so that spray which taps twice undoes itself. */}
         <Column gap={space.one}>
-          <Button look="primary" label="Save" onPress={save} />
-          <Button label="Keep recording" onPress={() => recorder.keepRecording()} />
+          <Button look="primary" label="Save" onPress={saveTrip} />
+          <Button label="Keep recording" onPress={() => recorder.resumeRecording()} />
         </Column>
       </Page>
     </FixedSheet>

@@ -6,7 +6,7 @@ import { recordWarning } from "./recordWarning";
 async function started(access = {}) {
   const phone = new TestPhone();
   Object.assign(phone.access, access);
-  await phone.app.recorder.start();
+  await phone.app.recorder.startRecording();
   return phone;
 }
 
@@ -29,7 +29,7 @@ test.each([
   [{ switchedOn: false }, /switched off.*\[locationSettings\]/],
 ])("with %o no trip starts, and Record says why", async (access, words) => {
   const phone = await started(access);
-  expect(await phone.count("trips")).toBe(0);
+  expect(await phone.countRows("trips")).toBe(0);
   expect(warningOn(phone)).toMatch(words);
 });
 
@@ -37,7 +37,7 @@ test("with “always” it records in the background until Stop", async () => {
   const phone = await started();
   await phone.setInFront(false);
   expect([phone.gpsModes.at(-1), phone.awake, warningOn(phone)]).toEqual(["background", false, null]);
-  await phone.app.recorder.stop();
+  await phone.app.recorder.stopRecording();
   expect(phone.gpsModes.at(-1)).toBe("off");
 });
 
@@ -63,6 +63,6 @@ test("a receiver that is silent for a minute is reported, and started again on r
   await phone.setInFront(false);
   await phone.setInFront(true);
   expect(phone.gpsModes).toEqual(["background"]);
-  await phone.sail(sail([{ s: 1, kn: 6, cog: 0 }], { t: phone.now }));
+  await phone.deliverFixes(sail([{ s: 1, kn: 6, cog: 0 }], { t: phone.now }));
   expect(warningOn(phone)).toBeNull();
 });

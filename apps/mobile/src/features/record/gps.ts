@@ -6,20 +6,20 @@ import type { Services } from "../../platform/services";
 
 /** GPS counts weeks in ten bits, and receivers that missed a rollover date their fixes this much too early. */
 const ROLLOVER_MS = 1024 * 7 * DAY_MS;
-export const SILENCE_MS = MINUTE_MS;
+export const FIX_TIMEOUT_MS = MINUTE_MS;
 
-/** "chart" only shows the boat while Record is open. Every other reason needs fixes in a pocket too. */
-export type GpsReason = "chart" | "trip";
+/** A screen needs fixes only while it is open. The other consumers also need them in the background. */
+export type GpsConsumer = `screen:${string}` | "trip" | "countdown";
 
 export interface GpsState {
   /** Null until the system has answered. */
   access: LocationAccess | null;
-  wouldNotStart: boolean;
+  hasStartFailed: boolean;
   /** The newest fix, however poor, and when it arrived. */
   fix: Fix | null;
-  heardAt: number;
+  receivedAt: number;
   /** Since when a usable fix has been awaited. */
-  silentSince: number;
+  waitingSince: number;
 }
 
 export function canLocate(access: LocationAccess | null): boolean {
@@ -30,105 +30,108 @@ export function canLocate(access: LocationAccess | null): boolean {
 export class Gps {
   readonly state = createStore<GpsState>(() => ({
     access: null,
-    wouldNotStart: false,
+    hasStartFailed: false,
     fix: null,
-    heardAt: 0,
-    silentSince: 0,
+    receivedAt: 0,
+    waitingSince: 0,
   }));
-  private readonly reasons = new Set<GpsReason>();
-  private readonly inTurn = createQueue();
+  private readonly consumers = new Set<GpsConsumer>();
+  private readonly enqueue = createQueue();
   /** Unknown at launch: the system may still be running the task from before. */
   private mode: GpsMode | null = null;
   private awake = false;
-  private launched = false;
+  private isEnabled = false;
 
   constructor(
     private readonly services: Services,
     private readonly onFixes: ReceiveFixes,
   ) {}
 
-  /** Call it once the stored needs are known. Acting sooner could stop a trip's task. */
-  launch(): Promise<void> {
-    this.launched = true;
+  /** Call it once every stored demand is restored. An earlier call could stop a running trip's task. */
+  enableUpdates(): Promise<void> {
+    this.isEnabled = true;
     this.services.device.state.subscribe((now, before) => {
-      if (now.inFront !== before.inFront) void this.restart();
+      if (now.inFront !== before.inFront) void this.restartUpdates();
     });
-    return this.adjust();
+    return this.updateMode();
   }
 
   /** Every fix enters the app here. */
-  readonly receive: ReceiveFixes = async (arrived) => {
+  readonly receiveFixes: ReceiveFixes = async (arrived) => {
     const now = this.services.clock.now();
-    const fixes = arrived.map((fix) => ({ ...fix, t: afterRollover(fix.t, now) })).sort((a, b) => a.t - b.t);
+    const fixes = arrived
+      .map((fix) => ({ ...fix, t: correctWeekRollover(fix.t, now) }))
+      .sort((a, b) => a.t - b.t);
     if (fixes.length === 0) return;
     await this.onFixes(fixes);
     this.state.setState({
       fix: fixes.at(-1),
-      heardAt: now,
-      ...(fixes.some(isUsable) && { silentSince: now }),
+      receivedAt: now,
+      ...(fixes.some(isUsable) && { waitingSince: now }),
     });
   };
 
-  need(reason: GpsReason, needed: boolean): Promise<void> {
-    if (needed && !this.isSailing()) this.state.setState({ silentSince: this.services.clock.now() });
-    if (needed) this.reasons.add(reason);
-    else this.reasons.delete(reason);
-    return this.adjust();
+  setDemand(consumer: GpsConsumer, isRequired: boolean): Promise<void> {
+    if (isRequired && !this.needsBackgroundFixes())
+      this.state.setState({ waitingSince: this.services.clock.now() });
+    if (isRequired) this.consumers.add(consumer);
+    else this.consumers.delete(consumer);
+    return this.updateMode();
   }
 
-  /** Asks for what is missing, and says whether a trip can be recorded. */
-  async ask(): Promise<boolean> {
+  /** Requests any missing permission. Resolves with true if a trip can be recorded. */
+  async requestAccess(): Promise<boolean> {
     const { location } = this.services;
     if (!canLocate(await location.access())) await location.ask();
-    await this.restart();
+    await this.restartUpdates();
     return canLocate(this.state.getState().access);
   }
 
-  /** The system can report a running task that delivers nothing, and starting it again is the cure. */
-  restart(): Promise<void> {
-    return this.adjust(true);
+  /** The system can report a running task that delivers nothing, which a restart fixes. */
+  restartUpdates(): Promise<void> {
+    return this.updateMode(true);
   }
 
-  private isSailing(): boolean {
-    return [...this.reasons].some((reason) => reason !== "chart");
+  private needsBackgroundFixes(): boolean {
+    return this.consumers.has("trip") || this.consumers.has("countdown");
   }
 
-  private adjust(again = false): Promise<void> {
-    return this.inTurn(async () => {
-      if (!this.launched) return;
+  private updateMode(forceRestart = false): Promise<void> {
+    return this.enqueue(async () => {
+      if (!this.isEnabled) return;
       const { location, device } = this.services;
       try {
         const access = await location.access();
         this.state.setState({ access });
         const { inFront } = device.state.getState();
-        const mode = this.modeFor(access, inFront);
-        this.keepAwake(inFront && mode === "screenOn" && this.isSailing());
+        const mode = this.chooseMode(access, inFront);
+        this.setScreenAwake(inFront && mode !== "background" && this.needsBackgroundFixes());
         // Android refuses a start from the background. A task that was running goes on by itself.
         if (mode === "background" && !inFront) return;
-        if (mode === this.mode && !again) return;
+        if (mode === this.mode && !forceRestart) return;
         this.mode = null;
-        await location.run(mode, this.receive);
+        await location.run(mode, this.receiveFixes);
         this.mode = mode;
-        this.state.setState({ wouldNotStart: false });
+        this.state.setState({ hasStartFailed: false });
       } catch {
-        this.state.setState({ wouldNotStart: true });
+        this.state.setState({ hasStartFailed: true });
       }
     });
   }
 
-  private modeFor({ permission }: LocationAccess, inFront: boolean): GpsMode {
+  private chooseMode({ permission }: LocationAccess, inFront: boolean): GpsMode {
     if (permission === "unasked" || permission === "denied") return "off";
-    if (permission === "always" && this.isSailing()) return "background";
-    return inFront && this.reasons.size > 0 ? "screenOn" : "off";
+    if (permission === "always" && this.needsBackgroundFixes()) return "background";
+    return inFront && this.consumers.size > 0 ? "screenOn" : "off";
   }
 
-  private keepAwake(awake: boolean): void {
+  private setScreenAwake(awake: boolean): void {
     if (awake !== this.awake) this.services.device.keepScreenAwake(awake);
     this.awake = awake;
   }
 }
 
-function afterRollover(t: number, now: number): number {
+function correctWeekRollover(t: number, now: number): number {
   const corrected = t + Math.round((now - t) / ROLLOVER_MS) * ROLLOVER_MS;
   return Math.abs(corrected - now) < DAY_MS ? corrected : t;
 }

@@ -23,15 +23,25 @@ export interface LiveFigures extends TripStatistics {
   track: TrackParts;
 }
 
-class Instruments {
+/** A further consumer of the trip's points. A rebuild replaces it and replays the trip from the start. */
+export interface PointConsumer {
+  addPoint(point: TrackPoint): void;
+  /** Runs after each batch, with the newest point. */
+  publishResult(boat: TrackPoint | null): void;
+}
+
+/** Folds fixes, in time order, into the live figures. */
+export class LiveAnalysis {
   readonly wind = new LiveWind();
   newestT = -Infinity;
-  private readonly track = new Track((point) => this.sail(point));
+  private readonly track = new Track((point) => this.addPoint(point));
   private readonly log = new TripLog();
   private readonly line = new LiveTrack();
   private boat: TrackPoint | null = null;
 
-  push(fix: Fix): void {
+  constructor(readonly consumers: readonly PointConsumer[] = []) {}
+
+  addFix(fix: Fix): void {
     this.newestT = fix.t;
     this.track.push(fix);
   }
@@ -40,73 +50,89 @@ class Instruments {
     return { ...this.log.statistics, boat: this.boat, shift: this.wind.shift, track: this.line.parts };
   }
 
-  private sail(point: TrackPoint): void {
+  private addPoint(point: TrackPoint): void {
     this.boat = point;
     this.log.push(point);
     this.wind.push(point);
     this.line.push(point);
+    for (const consumer of this.consumers) consumer.addPoint(point);
   }
 }
 
 /** The figures of the trip in progress. They follow what is stored, and can be rebuilt from it. */
 export class LiveTrip {
-  private instruments = new Instruments();
-  readonly state = createStore<LiveFigures>(() => this.instruments.figures);
-  private readonly inTurn = createQueue();
+  private analysis = new LiveAnalysis();
+  readonly state = createStore<LiveFigures>(() => this.analysis.figures);
+  private readonly enqueue = createQueue();
+  private readonly consumerFactories: (() => PointConsumer | null)[] = [];
   private tripId: string | null = null;
   private forecastDeg: number | null = null;
-  private unread: Fix[] = [];
-  private stale = false;
+  private pendingFixes: Fix[] = [];
+  private needsRebuild = false;
 
   constructor(
     private readonly services: Services,
     private readonly database: Database,
   ) {}
 
-  follow(tripId: string | null): Promise<void> {
+  addConsumerFactory(createConsumer: () => PointConsumer | null): void {
+    this.consumerFactories.push(createConsumer);
+  }
+
+  setTrip(tripId: string | null): Promise<void> {
     this.tripId = tripId;
-    this.stale = true;
-    return this.catchUp();
+    return this.rebuildFigures();
+  }
+
+  rebuildFigures(): Promise<void> {
+    this.needsRebuild = true;
+    return this.processPendingFixes();
   }
 
   /** Takes fixes that have just been stored. */
-  add(fixes: readonly Fix[]): Promise<void> {
-    this.unread = this.unread.concat(fixes);
-    return this.catchUp();
+  addFixes(fixes: readonly Fix[]): Promise<void> {
+    this.pendingFixes = this.pendingFixes.concat(fixes);
+    return this.processPendingFixes();
   }
 
   setForecast(fromDeg: number | null): Promise<void> {
     this.forecastDeg = fromDeg;
-    return this.catchUp();
+    return this.processPendingFixes();
   }
 
-  private catchUp(): Promise<void> {
-    return this.inTurn(async () => {
-      let fixes = this.unread.splice(0).sort((a, b) => a.t - b.t);
+  private processPendingFixes(): Promise<void> {
+    return this.enqueue(async () => {
+      let fixes = this.pendingFixes.splice(0).sort((a, b) => a.t - b.t);
       try {
-        if (this.stale || (fixes[0] && fixes[0].t < this.instruments.newestT)) {
-          this.stale = false;
-          fixes = await this.readAll();
-          this.instruments = new Instruments();
+        if (this.needsRebuild || (fixes[0] && fixes[0].t < this.analysis.newestT)) {
+          this.needsRebuild = false;
+          fixes = await this.readStoredFixes();
+          this.analysis = new LiveAnalysis(
+            this.consumerFactories.flatMap((createConsumer) => createConsumer() ?? []),
+          );
         }
-        const { instruments } = this;
-        instruments.wind.forecastDeg = this.forecastDeg;
+        const { analysis } = this;
+        analysis.wind.forecastDeg = this.forecastDeg;
         await pace(
           this.services.device,
-          stepThrough(fixes, (fix) => instruments.push(fix)),
+          stepThrough(fixes, (fix) => analysis.addFix(fix)),
         );
-        this.state.setState(instruments.figures);
+        const { figures } = analysis;
+        this.state.setState(figures);
+        // A pending rebuild means that the consumers were made for a course or gun that no longer applies.
+        if (!this.needsRebuild)
+          for (const consumer of analysis.consumers) consumer.publishResult(figures.boat);
       } catch {
-        // The fixes themselves are safe, and the next one tries again.
-        this.stale = true;
+        // The fixes are stored, so the next one retries from the database.
+        this.needsRebuild = true;
       }
     });
   }
 
-  private async readAll(): Promise<Fix[]> {
+  private async readStoredFixes(): Promise<Fix[]> {
     const fixes = this.tripId ? await readFixes(this.database, this.tripId) : [];
-    // What arrived during the read may be in it, and would otherwise look late and start another.
-    this.unread = this.unread.filter(({ t }) => fixes[indexFrom(fixes, t)]?.t !== t);
+    // Fixes that arrived during the read may be in its result, and would otherwise trigger another rebuild.
+    this.pendingFixes = this.pendingFixes.filter(({ t }) => fixes[indexFrom(fixes, t)]?.t !== t);
     return fixes;
   }
 }

@@ -1,5 +1,5 @@
 import { type Message, messages } from "../../messages/catalogue";
-import { type GpsState, SILENCE_MS } from "./gps";
+import { type GpsState, FIX_TIMEOUT_MS } from "./gps";
 
 export interface RecordWarning {
   message: Message;
@@ -33,9 +33,9 @@ export function recordWarning({
       : { message: messages.locationDenied, cure: "appSettings" };
   }
   if (access?.precise === false) return { message: messages.locationApproximate, cure: "appSettings" };
-  if (gps.wouldNotStart) return { message: messages.locationWouldNotStart, cure: "restartGps" };
+  if (gps.hasStartFailed) return { message: messages.locationWouldNotStart, cure: "restartGps" };
   if (!sailing) return null;
-  if (now - gps.silentSince > SILENCE_MS) return { message: messages.noPosition, cure: "restartGps" };
+  if (now - gps.waitingSince > FIX_TIMEOUT_MS) return { message: messages.noPosition, cure: "restartGps" };
   if (access?.permission !== "whileInUse") return null;
   return inBrowser
     ? { message: messages.screenOnOnlyInBrowser, cure: null }

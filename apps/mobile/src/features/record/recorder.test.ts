@@ -12,8 +12,8 @@ const mile = sail([{ s: 600, kn: 6, cog: 90 }]);
 async function underWay(fixes = []) {
   const phone = new TestPhone();
   phone.wind.current = vi.fn(async () => windFrom(0, phone.now));
-  await phone.app.recorder.start();
-  await phone.sail(fixes);
+  await phone.app.recorder.startRecording();
+  await phone.deliverFixes(fixes);
   return phone;
 }
 
@@ -22,7 +22,7 @@ test("late, shuffled and repeated batches give the same trip as a live feed", as
   const live = await underWay(fixes);
   const random = seededRandom(3);
   const bursts = await underWay();
-  await bursts.sail(
+  await bursts.deliverFixes(
     [...fixes, ...fixes.slice(100, 200)]
       .map((fix) => [random(), fix])
       .sort((a, b) => a[0] - b[0])
@@ -47,40 +47,40 @@ test("fixes are numbered in order of arrival, with no holes for repeats", async 
 
 test("a double tap on Start makes one trip, and one with no track is not kept", async () => {
   const phone = new TestPhone();
-  await Promise.all([phone.app.recorder.start(), phone.app.recorder.start()]);
-  expect(await phone.count("trips")).toBe(1);
-  await phone.app.recorder.stop();
-  expect(await phone.app.recorder.save("permanent")).toBeNull();
-  expect(await phone.count("trips")).toBe(0);
+  await Promise.all([phone.app.recorder.startRecording(), phone.app.recorder.startRecording()]);
+  expect(await phone.countRows("trips")).toBe(1);
+  await phone.app.recorder.stopRecording();
+  expect(await phone.app.recorder.saveRecording("permanent")).toBeNull();
+  expect(await phone.countRows("trips")).toBe(0);
 });
 
 test("Keep recording resumes the same trip, without what was sailed while stopped", async () => {
   const phone = await underWay(mile.slice(0, 200));
-  await phone.app.recorder.stop();
-  await phone.sail(mile.slice(200, 210));
-  await phone.app.recorder.keepRecording();
-  await phone.sail(mile.slice(210));
+  await phone.app.recorder.stopRecording();
+  await phone.deliverFixes(mile.slice(200, 210));
+  await phone.app.recorder.resumeRecording();
+  await phone.deliverFixes(mile.slice(210));
   expect((await phone.stopAndSave()).trip.distanceM).toBeCloseTo(1852, 0);
-  expect(await phone.count("trackPoints")).toBe(591);
+  expect(await phone.countRows("trackPoints")).toBe(591);
 });
 
 test("a receiver 1024 weeks behind still gives today's trip, which is not deleted at once", async () => {
   const phone = await underWay(mile.map((fix) => ({ ...fix, t: fix.t - 7168 * DAY_MS })));
   const { trip } = await phone.stopAndSave("h48");
-  await phone.app.logbook.removeExpired();
+  await phone.app.tripRepository.deleteExpiredTrips();
   expect(trip).toMatchObject({ startedAt: NOON, durationS: 600 });
-  expect(await phone.count("trips")).toBe(1);
+  expect(await phone.countRows("trips")).toBe(1);
 });
 
 describe("after a kill", () => {
   test("the same trip carries on, across the date line too", async () => {
     const fixes = sail([{ s: 72, kn: 6, cog: 90 }], { from: { lat: 0, lon: 179.999 } });
     const phone = await underWay(fixes.slice(0, 50));
-    phone.launch();
-    await phone.sail(fixes.slice(50));
+    phone.launchApp();
+    await phone.deliverFixes(fixes.slice(50));
     expect(phone.app.recorder.live.state.getState().distanceM).toBeCloseTo(222, 0);
 
-    const points = await phone.app.logbook.track((await phone.stopAndSave()).trip.id);
+    const points = await phone.app.tripRepository.getTrack((await phone.stopAndSave()).trip.id);
     const { west, east } = boundsOf(points);
     expect([points.length, east - west]).toEqual([73, expect.closeTo(0.002, 4)]);
   });
@@ -88,16 +88,16 @@ describe("after a kill", () => {
   test("a launch in the background neither stops nor restarts the task, however long it was away", async () => {
     const phone = await underWay(mile.slice(0, 50));
     phone.gpsModes.length = 0;
-    phone.launch({ inFront: false });
-    await phone.sail(mile.slice(50).map((fix) => ({ ...fix, t: fix.t + HOUR_MS })));
-    expect(await phone.count("trackPoints")).toBe(601);
+    phone.launchApp({ inFront: false });
+    await phone.deliverFixes(mile.slice(50).map((fix) => ({ ...fix, t: fix.t + HOUR_MS })));
+    expect(await phone.countRows("trackPoints")).toBe(601);
     expect(phone.gpsModes).toEqual([]);
   });
 
   test("a stopped trip is offered for saving again", async () => {
     const phone = await underWay(mile);
-    await phone.app.recorder.stop();
-    await phone.launch().recorder.recover();
+    await phone.app.recorder.stopRecording();
+    await phone.launchApp().recorder.recoverState();
     expect(phone.app.recorder.state.getState().recording.stoppedAt).toBe(phone.now);
   });
 
@@ -107,13 +107,13 @@ describe("after a kill", () => {
     await trackPoints.add(phone.sql, tripId, sail([{ s: 199_999, kn: 6, cog: 270 }]));
     phone.now += 3 * DAY_MS;
 
-    const { recorder, services, logbook } = phone.launch();
-    await recorder.recover();
+    const { recorder, services, tripRepository } = phone.launchApp();
+    await recorder.recoverState();
     expect(recorder.state.getState()).toMatchObject({ restored: true, interrupted: true });
     expect(recorder.live.state.getState().distanceM, "the launch does not wait for the track").toBe(0);
 
     const { trip } = await phone.stopAndSave();
-    await exportGpx(services, logbook, trip);
+    await exportGpx(services, tripRepository, trip);
     expect(phone.shared[0].content.match(/<trkpt/g)).toHaveLength(200_000);
   });
 });
@@ -122,14 +122,14 @@ test("a full disk is reported at once, and nothing is lost when space returns", 
   const phone = await underWay(mile.slice(0, 10));
   const { recorder } = phone.app;
   await phone.sql.execAsync("PRAGMA max_page_count = 1");
-  await phone.sail(mile.slice(10), 50);
+  await phone.deliverFixes(mile.slice(10), 50);
   expect(recorder.state.getState().writeFailed).toBe(true);
   expect(recorder.live.state.getState().distanceM, "only what is stored is shown").toBeLessThan(300);
 
-  await recorder.stop();
-  await expect(recorder.save("permanent")).rejects.toThrow("disk is full");
+  await recorder.stopRecording();
+  await expect(recorder.saveRecording("permanent")).rejects.toThrow("disk is full");
   await phone.sql.execAsync("PRAGMA max_page_count = 100000");
-  await recorder.recover();
+  await recorder.recoverState();
   expect(recorder.state.getState().writeFailed).toBe(false);
   expect((await phone.stopAndSave()).trip.distanceM).toBeCloseTo(1852, 0);
 });
@@ -138,7 +138,7 @@ describe("wind", () => {
   test("is fetched every ten minutes, and stored", async () => {
     const phone = await underWay(sail([{ s: 1500, kn: 6, cog: 90 }]));
     expect(phone.wind.current).toHaveBeenCalledTimes(3);
-    expect(await phone.count("windSamples")).toBe(3);
+    expect(await phone.countRows("windSamples")).toBe(3);
   });
 
   test("that is refused leaves the last value, stale, and is asked for again in a minute", async () => {
@@ -146,15 +146,15 @@ describe("wind", () => {
     const phone = await underWay(fixes.slice(0, 10));
     const report = () => phone.app.recorder.wind.state.getState();
     phone.wind.current.mockRejectedValueOnce(new Error("429"));
-    await phone.sail(fixes.slice(10, 610));
+    await phone.deliverFixes(fixes.slice(10, 610));
     expect([report().sample.t, isStale(report(), phone.now)]).toEqual([NOON, true]);
-    await phone.sail(fixes.slice(610));
+    await phone.deliverFixes(fixes.slice(610));
     expect([report().sample.t, isStale(report(), phone.now)]).toEqual([NOON + 11 * MINUTE_MS, false]);
   });
 
   test("that never answers holds nothing up", async () => {
     const phone = new TestPhone();
     phone.wind.current = () => new Promise(() => undefined);
-    expect((await phone.record(sail(ONE_TACK))).maneuvers).toMatchObject([{ type: "turn" }]);
+    expect((await phone.recordTrip(sail(ONE_TACK))).maneuvers).toMatchObject([{ type: "turn" }]);
   });
 });

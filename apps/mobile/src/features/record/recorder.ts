@@ -1,28 +1,43 @@
-import { type Fix, isUsable, MINUTE_MS } from "@tackwake/sailing";
+import { type Fix, type Instant, isUsable, MINUTE_MS } from "@tackwake/sailing";
 import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
+import { readInstant } from "../../platform/clock/clock";
 import { createQueue } from "../../platform/queue";
 import type { Services } from "../../platform/services";
 import type { Database } from "../../storage/database";
 import { appendFixes } from "../../storage/fixes";
 import { readRecording, type Recording, writeRecording } from "../../storage/recording";
-import { deleteTrip, insertTrip, type Retention } from "../../storage/trips";
+import { deleteTrip, insertTripIfMissing, type Retention } from "../../storage/trips";
 import { windSamples } from "../../storage/tripSeries";
-import type { Logbook } from "../trips/logbook";
+import type { TripRepository } from "../trips/tripRepository";
 import { Gps } from "./gps";
 import { LiveTrip } from "./liveTrip";
+import { ReceiverClock } from "./receiverClock";
 import { WindWatch } from "./windWatch";
 
-/** After a longer silence she is probably ashore, and is asked before the trip goes on. */
-const CARRIES_ON_WITHIN_MS = 30 * MINUTE_MS;
+/** After a longer interruption the sailor is probably ashore, and is asked before the trip resumes. */
+const AUTO_RESUME_TIMEOUT_MS = 30 * MINUTE_MS;
+/** Fixes kept while not recording, so that a trip can start at a gun that is noticed late. */
+const MAX_IDLE_FIX_COUNT = 600;
 
 export interface RecorderState {
   /** False until the stored recording, if any, has been read. */
   restored: boolean;
   restoreError: unknown;
   recording: Recording | null;
-  /** It was stopped by a crash or a flat battery, not by the sailor. */
+  /** True if a crash or a flat battery stopped the recording. */
   interrupted: boolean;
   writeFailed: boolean;
+}
+
+/** Hooks for the features that depend on a recording. They run in the recorder's queue, so must not await it. */
+export interface RecorderObserver {
+  /** Runs once per process, before GPS is first started or stopped. */
+  onRestore(): Promise<void>;
+  onFixesStored?(): void;
+  onStop?(): Promise<void>;
+  /** Runs before the trip is analysed and saved. */
+  onSave?(recording: Recording): Promise<void>;
 }
 
 /** Starts, stores and ends the trip in progress, with or without a screen. */
@@ -37,142 +52,194 @@ export class Recorder {
   readonly gps: Gps;
   readonly live: LiveTrip;
   readonly wind: WindWatch;
-  private readonly inTurn = createQueue();
-  /** Fixes whose write failed, held for the next try. */
-  private unwritten: Fix[] = [];
+  private readonly receiverClock = new ReceiverClock();
+  private readonly observers: RecorderObserver[] = [];
+  private readonly enqueue = createQueue();
+  /** Fixes that have arrived and are not in the database. */
+  private pendingFixes: Fix[] = [];
 
   constructor(
     private readonly services: Services,
     private readonly database: Database,
-    private readonly logbook: Logbook,
+    private readonly tripRepository: TripRepository,
   ) {
-    this.gps = new Gps(services, (fixes) => this.receive(fixes));
+    this.gps = new Gps(services, (fixes) => this.receiveFixes(fixes, readInstant(services.clock)));
     this.live = new LiveTrip(services, database);
     this.wind = new WindWatch(services, database);
     this.wind.state.subscribe(({ sample }) => void this.live.setForecast(sample?.dirDeg ?? null));
   }
 
-  /** Picks up a stored recording, or repeats a write that failed. Does nothing when all is well. */
-  async recover(): Promise<void> {
-    await this.withRecording(async (recording) => {
-      if (this.state.getState().writeFailed) await this.store(recording);
+  addObserver(observer: RecorderObserver): void {
+    this.observers.push(observer);
+  }
+
+  /** The id of the trip that is being recorded, or null if there is none or it is stopped. */
+  getActiveTripId(): string | null {
+    const { recording } = this.state.getState();
+    return recording?.stoppedAt === null ? recording.tripId : null;
+  }
+
+  /** The time with which a fix taken now would be stored. Null until a few fixes have arrived. */
+  getCurrentFixT(): number | null {
+    const fixT = this.receiverClock.getFixT(this.services.clock.getUptimeMs());
+    return fixT === null ? null : fixT + (this.state.getState().recording?.fixShiftMs ?? 0);
+  }
+
+  /** Restores a stored recording, or retries a failed write. Otherwise it does nothing. */
+  async recoverState(): Promise<void> {
+    await this.runWithRecording(async (recording) => {
+      if (this.state.getState().writeFailed) await this.storeRecording(recording);
     }).catch(() => undefined);
   }
 
-  /** Does nothing if location is not allowed; the GPS state then says why. */
-  async start(): Promise<void> {
-    await this.inTurn(() => this.restore());
-    if (!(await this.gps.ask())) return;
-    await this.inTurn(async () => {
-      if (this.state.getState().recording) return;
-      const now = this.services.clock.now();
-      const recording = { tripId: this.services.newId(), startedAt: now, aliveAt: now, stoppedAt: null };
-      await this.database.write(async (sql) => {
-        await insertTrip(sql, {
-          id: recording.tripId,
-          source: "phone",
-          state: "recording",
-          startedAt: now,
-          endedAt: now,
-        });
-        await writeRecording(sql, recording);
+  /** Resolves with false if location is not allowed; the GPS state then has the cause. */
+  async startRecording(): Promise<boolean> {
+    await this.enqueue(() => this.restoreState());
+    if (!(await this.gps.requestAccess())) return false;
+    await this.startRecordingAt(this.services.clock.now());
+    return true;
+  }
+
+  /** Starts a trip at `startT`, or continues the current one. It shows no dialog, so it works in the background. */
+  startRecordingAt(startT: number): Promise<void> {
+    return this.enqueue(async () => {
+      await this.restoreState();
+      const current = this.state.getState().recording;
+      if (current) return this.continueRecording(current);
+      const tripId = this.services.newId();
+      const recording = { tripId, startedAt: startT, aliveAt: startT, stoppedAt: null, fixShiftMs: 0 };
+      this.pendingFixes = this.pendingFixes.filter(({ t }) => t >= startT);
+      await this.activateRecording(recording);
+      await this.storeRecording(recording);
+    });
+  }
+
+  stopRecording(): Promise<void> {
+    return this.runWithRecording(async (recording) => {
+      await this.storeRecording({
+        ...recording,
+        stoppedAt: recording.stoppedAt ?? this.services.clock.now(),
       });
-      await this.follow(recording);
+      await this.gps.setDemand("trip", false);
+      for (const observer of this.observers) await observer.onStop?.();
     });
   }
 
-  stop(): Promise<void> {
-    return this.withRecording(async (recording) => {
-      await this.store({ ...recording, stoppedAt: recording.stoppedAt ?? this.services.clock.now() });
-      await this.gps.need("trip", false);
-    });
+  resumeRecording(): Promise<void> {
+    return this.runWithRecording((recording) => this.continueRecording(recording));
   }
 
-  keepRecording(): Promise<void> {
-    return this.withRecording(async (recording) => {
-      this.state.setState({ interrupted: false });
-      await this.store({ ...recording, stoppedAt: null });
-      await this.gps.need("trip", true);
-    });
-  }
-
-  /** Returns the trip's id, or null if it had no track and so was not kept. */
-  async save(retention: Retention): Promise<string | null> {
+  /** Returns the trip's id, or null if it had no track and was discarded. */
+  async saveRecording(retention: Retention): Promise<string | null> {
     let savedId: string | null = null;
-    await this.withRecording(async ({ tripId }) => {
-      await this.database.write((sql) => appendFixes(sql, tripId, this.unwritten));
-      if (await this.logbook.saveRecording(tripId, retention)) savedId = tripId;
+    await this.runWithRecording(async (recording) => {
+      const { tripId } = recording;
+      await this.writePendingFixes(recording);
+      for (const observer of this.observers) await observer.onSave?.(recording);
+      if (await this.tripRepository.saveRecording(tripId, retention)) savedId = tripId;
       else await this.database.write((sql) => deleteTrip(sql, tripId));
-      await this.follow(null);
+      await this.activateRecording(null);
     });
     return savedId;
   }
 
-  private async receive(fixes: Fix[]): Promise<void> {
-    await this.inTurn(async () => {
-      // Held from here on, so that not even a database that will not open loses them.
-      this.unwritten = this.unwritten.concat(fixes);
-      await this.restore();
-      const { recording } = this.state.getState();
-      const untilT = recording ? (recording.stoppedAt ?? Infinity) : -Infinity;
-      this.unwritten = this.unwritten.filter(({ t }) => t <= untilT);
-      if (recording && this.unwritten.length > 0) await this.store(recording);
-      const place = fixes.findLast(isUsable);
-      if (place && untilT === Infinity) void this.wind.refreshIfDue(place);
-    }).catch(() => undefined);
+  private async continueRecording(recording: Recording): Promise<void> {
+    this.state.setState({ interrupted: false });
+    await this.storeRecording({ ...recording, stoppedAt: null });
+    await this.gps.setDemand("trip", true);
   }
 
-  /** A failure is shown and tried again later, so Stop works on a full disk too. */
-  private async store(changed: Recording): Promise<void> {
-    this.state.setState({ recording: changed });
-    try {
-      const added = await this.database.write(async (sql) => {
-        await writeRecording(sql, { ...changed, aliveAt: this.services.clock.now() });
-        return appendFixes(sql, changed.tripId, this.unwritten);
+  /** `fixes` is in time order and not empty. */
+  private receiveFixes(fixes: Fix[], arrival: Instant): Promise<void> {
+    return this.enqueue(async () => {
+      const { wallClockStepMs, fixTimeStepMs } = this.receiverClock.addBatch(fixes.at(-1)!.t, arrival);
+      await this.restoreState().catch(() => undefined);
+      const { restored, recording } = this.state.getState();
+      if (!recording) {
+        // If the database did not open, a trip may be in progress, so no fix is dropped.
+        this.pendingFixes = this.pendingFixes.concat(fixes).slice(restored ? -MAX_IDLE_FIX_COUNT : 0);
+        return;
+      }
+      const fixShiftMs = recording.fixShiftMs - fixTimeStepMs;
+      const tripFixes = fixes.filter(({ t }) => t <= (recording.stoppedAt ?? Infinity));
+      this.pendingFixes = this.pendingFixes.concat(
+        tripFixes.map((fix) => ({ ...fix, t: fix.t + fixShiftMs })),
+      );
+      await this.storeRecording({
+        ...recording,
+        fixShiftMs,
+        startedAt: recording.startedAt + wallClockStepMs,
       });
-      this.unwritten = [];
-      this.state.setState({ writeFailed: false });
-      void this.live.add(added);
-    } catch {
-      this.state.setState({ writeFailed: true });
-    }
+      const position = fixes.findLast(isUsable);
+      if (position && recording.stoppedAt === null) void this.wind.refreshIfDue(position);
+    });
   }
 
-  private withRecording(job: (recording: Recording) => Promise<void>): Promise<void> {
-    return this.inTurn(async () => {
-      await this.restore();
+  /** A failure is shown and retried later, so the gun and Stop also work on a full disk. */
+  private async storeRecording(recording: Recording): Promise<void> {
+    // This runs for every fix, so the state is only touched when it changes.
+    if (!shallow(recording, this.state.getState().recording)) this.state.setState({ recording });
+    const writeFailed = await this.writePendingFixes(recording).then(
+      () => false,
+      () => true,
+    );
+    if (writeFailed !== this.state.getState().writeFailed) this.state.setState({ writeFailed });
+  }
+
+  private async writePendingFixes(recording: Recording): Promise<void> {
+    const { tripId, startedAt } = recording;
+    const addedFixes = await this.database.write(async (sql) => {
+      await insertTripIfMissing(sql, {
+        id: tripId,
+        source: "phone",
+        state: "recording",
+        startedAt,
+        endedAt: startedAt,
+      });
+      await writeRecording(sql, { ...recording, aliveAt: this.services.clock.now() });
+      return appendFixes(sql, tripId, this.pendingFixes);
+    });
+    this.pendingFixes = [];
+    void this.live.addFixes(addedFixes);
+    for (const observer of this.observers) observer.onFixesStored?.();
+  }
+
+  private runWithRecording(job: (recording: Recording) => Promise<void>): Promise<void> {
+    return this.enqueue(async () => {
+      await this.restoreState();
       const { recording } = this.state.getState();
       if (recording) await job(recording);
     });
   }
 
-  private async restore(): Promise<void> {
+  private async restoreState(): Promise<void> {
     if (this.state.getState().restored) return;
     try {
       const stored = await this.database.read(readRecording);
       const { clock, device } = this.services;
-      // In the background nobody could answer, so the trip goes on.
+      // In the background nobody could answer the prompt, so the trip resumes.
       const interrupted =
         stored?.stoppedAt === null &&
         device.state.getState().inFront &&
-        clock.now() - stored.aliveAt > CARRIES_ON_WITHIN_MS;
-      await this.follow(interrupted ? { ...stored, stoppedAt: stored.aliveAt } : stored);
-      this.state.setState({ restored: true, restoreError: null, interrupted });
-      await this.gps.launch();
+        clock.now() - stored.aliveAt > AUTO_RESUME_TIMEOUT_MS;
+      await this.activateRecording(interrupted ? { ...stored, stoppedAt: stored.aliveAt } : stored);
+      this.state.setState({ interrupted });
+      for (const observer of this.observers) await observer.onRestore();
+      this.state.setState({ restored: true, restoreError: null });
+      await this.gps.enableUpdates();
     } catch (restoreError) {
       this.state.setState({ restoreError });
       throw restoreError;
     }
   }
 
-  private async follow(recording: Recording | null): Promise<void> {
+  private async activateRecording(recording: Recording | null): Promise<void> {
     const tripId = recording?.tripId ?? null;
     const samples = tripId ? await this.database.read((sql) => windSamples.read(sql, tripId)) : [];
-    if (!recording) this.unwritten = [];
     this.state.setState({ recording, interrupted: false, writeFailed: false });
     this.wind.follow(tripId, samples.at(-1));
     // Not awaited: a very long trip takes seconds to read, and new fixes must not wait for it.
-    void this.live.follow(tripId);
-    await this.gps.need("trip", recording?.stoppedAt === null);
+    void this.live.setTrip(tripId);
+    await this.gps.setDemand("trip", recording?.stoppedAt === null);
   }
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { Failed, Loading, Placard } from "../../design-system/Placard";
 import { Screen } from "../../design-system/Screen";
 import { messages } from "../../messages/catalogue";
-import type { LogbookEntry } from "./logbook";
-import { useEntry } from "./useLogbook";
+import type { TripDetails } from "./tripRepository";
+import { useTripDetails } from "./useTripRepository";
 
 /** Stands in front of a trip's screen while the trip loads, or when it is gone. */
 export function OpenedTrip({
@@ -11,9 +11,9 @@ export function OpenedTrip({
   children,
 }: {
   tripId: string;
-  children(entry: LogbookEntry): ReactElement;
+  children(entry: TripDetails): ReactElement;
 }): ReactElement {
-  const { data: entry, error, refetch } = useEntry(tripId);
+  const { data: entry, error, refetch } = useTripDetails(tripId);
   if (entry) return children(entry);
   return (
     <Screen title="Trip">

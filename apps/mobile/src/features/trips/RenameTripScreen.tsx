@@ -8,7 +8,7 @@ import { useTask } from "../../messages/useTask";
 import type { Trip } from "../../storage/trips";
 import { OpenedTrip } from "./OpenedTrip";
 import { LONGEST_TRIP_NAME } from "./tripName";
-import { useLogbook } from "./useLogbook";
+import { useTripRepository } from "./useTripRepository";
 
 export function RenameTripScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
   return <OpenedTrip tripId={route.params.tripId}>{({ trip }) => <RenameForm trip={trip} />}</OpenedTrip>;
@@ -16,11 +16,11 @@ export function RenameTripScreen({ route }: StaticScreenProps<{ tripId: string }
 
 function RenameForm({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
-  const logbook = useLogbook();
+  const tripRepository = useTripRepository();
   const [name, setName] = useState(trip.name ?? "");
   const markSaved = useLeaveGuard(name.trim() !== (trip.name ?? ""));
   const save = useTask(async () => {
-    await logbook.rename(trip.id, name);
+    await tripRepository.renameTrip(trip.id, name);
     markSaved();
     navigation.goBack();
   });

@@ -17,8 +17,11 @@ const MEANINGS: Record<Retention, string> = {
 
 export function RetentionChoice({
   value,
+  mayHoldTime,
   onChange,
 }: {
+  /** True if a leaderboard time may rest on the trip. */
+  mayHoldTime: boolean;
   value: Retention;
   onChange(value: Retention): void;
 }): ReactElement {
@@ -27,6 +30,7 @@ export function RetentionChoice({
       <Segments label="Retention" options={OPTIONS} value={value} onChange={onChange} />
       <Text variant="caption" muted>
         {MEANINGS[value]}
+        {mayHoldTime && value === "h48" && " Its leaderboard time goes with it."}
       </Text>
     </Column>
   );

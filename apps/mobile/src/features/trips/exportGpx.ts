@@ -3,7 +3,7 @@ import { isoDay } from "../../format/times";
 import { pace, type Watching } from "../../platform/pace";
 import type { Services } from "../../platform/services";
 import type { Trip } from "../../storage/trips";
-import type { Logbook } from "./logbook";
+import type { TripRepository } from "./tripRepository";
 import { countedPoints, countedSpan } from "./tripAnalysis";
 import { shortened, tripName } from "./tripName";
 
@@ -17,11 +17,11 @@ export function fileNameFor(trip: Trip, extension: string): string {
 
 export async function exportGpx(
   services: Services,
-  logbook: Logbook,
+  tripRepository: TripRepository,
   trip: Trip,
   watching: Watching = {},
 ): Promise<void> {
-  const points = countedPoints(await logbook.track(trip.id), countedSpan(trip));
+  const points = countedPoints(await tripRepository.getTrack(trip.id), countedSpan(trip));
   const content = await pace(
     services.device,
     writeGpx(tripName(trip, services.clock.now()), points),

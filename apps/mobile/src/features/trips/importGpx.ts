@@ -3,10 +3,10 @@ import { checkGpxSize, type GpxTrip, readGpx } from "@tackwake/sailing/gpx";
 import type { PickedFile } from "../../platform/files/fileService";
 import { pace, report, type Watching } from "../../platform/pace";
 import type { Services } from "../../platform/services";
-import { findTrip, insertTrip } from "../../storage/trips";
+import { findTrip, insertTripIfMissing } from "../../storage/trips";
 import { maneuvers, trackPoints } from "../../storage/tripSeries";
-import type { Logbook } from "./logbook";
-import { analyse, type Analysed, UNCORRECTED } from "./tripAnalysis";
+import type { TripRepository } from "./tripRepository";
+import { analyseTrack, type TrackAnalysis, UNCORRECTED } from "./tripAnalysis";
 import { LONGEST_TRIP_NAME, shortened } from "./tripName";
 
 /** Where the progress bar stands after reading, and after analysing. */
@@ -20,13 +20,16 @@ export interface Imported {
   skippedPoints: number;
 }
 
-function* readAndAnalyse(bytes: Uint8Array): Work<{ trips: (GpxTrip & Analysed)[]; skipped: number }> {
+function* readAndAnalyse(bytes: Uint8Array): Work<{ trips: (GpxTrip & TrackAnalysis)[]; skipped: number }> {
   const file = yield* stage(0, READ, readGpx(bytes));
   const share = (ANALYSED - READ) / file.trips.length;
   const trips = [];
   for (const [index, trip] of file.trips.entries()) {
     const from = READ + index * share;
-    trips.push({ ...trip, ...(yield* stage(from, from + share, analyse(trip.points, [], UNCORRECTED))) });
+    trips.push({
+      ...trip,
+      ...(yield* stage(from, from + share, analyseTrack(trip.points, [], UNCORRECTED))),
+    });
   }
   return { trips, skipped: file.skipped };
 }
@@ -43,7 +46,7 @@ function fingerprintOf(fixes: readonly Fix[]): string {
 /** Stores every trip in the file, or nothing. */
 export async function importGpx(
   services: Services,
-  logbook: Logbook,
+  tripRepository: TripRepository,
   file: PickedFile,
   watching: Watching = {},
 ): Promise<Imported> {
@@ -58,7 +61,7 @@ export async function importGpx(
     report(watching, ANALYSED + ((1 - ANALYSED) * storedCount) / fixCount);
   };
 
-  return logbook.write(async (sql) => {
+  return tripRepository.runTransaction(async (sql) => {
     const imported: Imported = { tripIds: [], added: 0, skippedPoints: skipped };
     for (const trip of trips) {
       const fingerprint = fingerprintOf(trip.fixes);
@@ -69,7 +72,14 @@ export async function importGpx(
 
       const name =
         shortened(trip.name || file.name.replace(/(\.(gpx|xml))+$/i, ""), LONGEST_TRIP_NAME) || null;
-      await insertTrip(sql, { id, source: "import", state: "saved", name, fingerprint, ...trip.figures });
+      await insertTripIfMissing(sql, {
+        id,
+        source: "import",
+        state: "saved",
+        name,
+        fingerprint,
+        ...trip.figures,
+      });
       await maneuvers.add(sql, id, trip.maneuvers);
       await trackPoints.add(sql, id, trip.fixes, onStored);
       imported.added++;

@@ -2,13 +2,18 @@ import {
   ANALYSER_VERSION,
   analyseTrip,
   during,
+  findFastestRun,
+  getElapsedS,
+  isCompletedRun,
   type Maneuver,
+  timeCourse,
   type TimeSpan,
   type TrackPoint,
   type WindSample,
   type Work,
 } from "@tackwake/sailing";
 import type { Sql } from "../../platform/sqlite/sql";
+import { saveTripCourse, type TripCourse, type TripCourseLink } from "../../storage/tripCourses";
 import { type Trip, updateTrip } from "../../storage/trips";
 import { maneuvers } from "../../storage/tripSeries";
 import { outlineOf } from "./outline";
@@ -18,9 +23,10 @@ export type Corrections = Pick<Trip, "trimFromT" | "trimToT" | "sailorWindDeg">;
 
 export const UNCORRECTED: Corrections = { trimFromT: null, trimToT: null, sailorWindDeg: null };
 
-export interface Analysed {
+export interface TrackAnalysis {
   figures: Partial<Trip> & Pick<Trip, "startedAt" | "endedAt">;
   maneuvers: Maneuver[];
+  courses: TripCourse[];
 }
 
 /** The part of the trip that counts. */
@@ -37,14 +43,32 @@ export function countedPoints(
   return counted.length < 2 ? points : counted;
 }
 
-export function* analyse(
+function* timeTripCourse(link: TripCourseLink, points: readonly TrackPoint[]): Work<TripCourse> {
+  const timer = yield* timeCourse(link.course, during(points, link.fromT ?? -Infinity, link.toT ?? Infinity));
+  const bestRun = findFastestRun(timer.runs.filter(({ isEstimated }) => !isEstimated));
+  return {
+    ...link,
+    progress: findFastestRun(timer.runs) ?? timer.progress,
+    bestStartT: bestRun?.startT ?? null,
+    bestFinishT: bestRun?.finishT ?? null,
+  };
+}
+
+export function* analyseTrack(
   points: readonly TrackPoint[],
   samples: readonly WindSample[],
   { trimFromT, trimToT, sailorWindDeg }: Corrections,
-): Work<Analysed> {
+  courseLinks: readonly TripCourseLink[] = [],
+): Work<TrackAnalysis> {
   const times = { trimFromT, trimToT, startedAt: points[0]!.t, endedAt: points.at(-1)!.t };
   const counted = countedPoints(points, countedSpan(times));
-  const { maneuvers: found, ...figures } = yield* analyseTrip(counted, { samples, sailorDeg: sailorWindDeg });
+  const { maneuvers: detected, ...figures } = yield* analyseTrip(counted, {
+    samples,
+    sailorDeg: sailorWindDeg,
+  });
+  const courses: TripCourse[] = [];
+  for (const link of courseLinks) courses.push(yield* timeTripCourse(link, counted));
+  const lastCourse = courses.at(-1);
   return {
     figures: {
       ...figures,
@@ -52,12 +76,18 @@ export function* analyse(
       sailorWindDeg,
       outline: outlineOf(counted),
       analyserVersion: ANALYSER_VERSION,
+      ownerId: lastCourse?.userId ?? null,
+      courseId: lastCourse?.course.id ?? null,
+      courseTimeS:
+        lastCourse && isCompletedRun(lastCourse.progress) ? getElapsedS(lastCourse.progress) : null,
     },
-    maneuvers: found,
+    maneuvers: detected,
+    courses,
   };
 }
 
-export async function storeAnalysis(sql: Sql, tripId: string, analysed: Analysed): Promise<void> {
-  await updateTrip(sql, tripId, analysed.figures);
-  await maneuvers.replace(sql, tripId, analysed.maneuvers);
+export async function storeAnalysis(sql: Sql, tripId: string, analysis: TrackAnalysis): Promise<void> {
+  await updateTrip(sql, tripId, analysis.figures);
+  await maneuvers.replace(sql, tripId, analysis.maneuvers);
+  for (const course of analysis.courses) await saveTripCourse(sql, course);
 }

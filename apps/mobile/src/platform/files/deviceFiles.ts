@@ -16,6 +16,17 @@ export const deviceFiles: FileService = {
     };
   },
 
+  async openUri(uri) {
+    const file = new File(uri);
+    // iOS leaves a copy in the app's Inbox directory. An Android content URI belongs to the sender, and may have no name.
+    const isOwnCopy = uri.startsWith("file:") && uri.includes("Inbox/");
+    return {
+      name: /\.gpx$/i.test(file.name) ? file.name : "",
+      sizeBytes: file.size,
+      read: () => file.bytes().finally(() => isOwnCopy && file.delete()),
+    };
+  },
+
   async share({ name, mimeType, uti, content }) {
     // The receiving app may read the file after the sheet has closed, so it stays until the next share.
     const folder = new Directory(Paths.cache, "shared");

@@ -15,5 +15,7 @@ export interface OutgoingFile {
 export interface FileService {
   /** Null when the sailor picks nothing. */
   pick(): Promise<PickedFile | null>;
+  /** Opens a file that another app has handed over. */
+  openUri(uri: string): Promise<PickedFile>;
   share(file: OutgoingFile): Promise<void>;
 }

@@ -9,9 +9,9 @@ vi.mock("expo-task-manager", () => ({ defineTask: vi.fn() }));
 
 test("acceptance 2: the background task alone records 2 km unbroken, from an iPhone that knows no speed", async () => {
   const phone = new TestPhone();
-  await phone.app.recorder.start();
+  await phone.app.recorder.startRecording();
 
-  defineLocationTask(phone.launch({ inFront: false }).recorder.gps.receive);
+  defineLocationTask(phone.launchApp({ inFront: false }).recorder.gps.receiveFixes);
   const [[, task]] = vi.mocked(defineTask).mock.calls;
   const locations = sail([{ s: 648, kn: 6, cog: 90 }]).map(({ t, lat, lon }) => ({
     timestamp: t + 0.25,
@@ -20,12 +20,12 @@ test("acceptance 2: the background task alone records 2 km unbroken, from an iPh
   await task({ data: null, error: { message: "kCLErrorLocationUnknown" } });
   // The system does not wait for one call to end before the next.
   await Promise.all(locations.map((location) => task({ data: { locations: [location] } })));
-  expect(await phone.count("trackPoints WHERE speedKn IS NULL AND cogDeg IS NULL")).toBe(649);
+  expect(await phone.countRows("trackPoints WHERE speedKn IS NULL AND cogDeg IS NULL")).toBe(649);
 
-  const { logbook, services } = phone.launch();
+  const { tripRepository, services } = phone.launchApp();
   const { trip } = await phone.stopAndSave();
   expect(trip).toMatchObject({ distanceM: expect.closeTo(2000, 0), maxSpeedKn: expect.closeTo(6) });
-  expect((await logbook.track(trip.id)).filter(({ afterGap }) => afterGap)).toEqual([]);
-  await exportGpx(services, logbook, trip);
+  expect((await tripRepository.getTrack(trip.id)).filter(({ afterGap }) => afterGap)).toEqual([]);
+  await exportGpx(services, tripRepository, trip);
   expect(phone.shared[0].content).not.toContain(">-");
 });

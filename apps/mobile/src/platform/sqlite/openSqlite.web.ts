@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from "expo-sqlite";
 import { messages } from "../../messages/catalogue";
-import { Problem } from "../../messages/problem";
+import { UserFacingError } from "../../messages/errors";
 import { DATABASE_FILE, type Sql } from "./sql";
 
 /** A page that is being reloaded lets go of its lock within this time. */
@@ -10,9 +10,9 @@ let holdsLock = false;
 
 /** SQLite works in one tab only, and a second tab that tries is broken until it is reloaded. */
 export async function openSqlite(): Promise<Sql> {
-  if (!isSecureContext) throw new Problem(messages.needsHttps);
+  if (!isSecureContext) throw new UserFacingError(messages.needsHttps);
   holdsLock ||= await takeLockForGood();
-  if (!holdsLock) throw new Problem(messages.openInAnotherTab);
+  if (!holdsLock) throw new UserFacingError(messages.openInAnotherTab);
   // Otherwise the browser may clear the trips when it runs short of space.
   void navigator.storage.persist();
   return openDatabaseAsync(DATABASE_FILE);

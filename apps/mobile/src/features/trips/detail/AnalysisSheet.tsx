@@ -4,20 +4,29 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Figure } from "../../../design-system/Figure";
 import { usePagePadding } from "../../../design-system/Screen";
+import { Segments } from "../../../design-system/Segments";
 import { Sheet } from "../../../design-system/Sheet";
 import { Column, Row } from "../../../design-system/Stack";
 import { space } from "../../../design-system/tokens";
 import { duration } from "../../../format/times";
 import { useUnits } from "../../../preferences/usePreferences";
-import type { LogbookEntry } from "../logbook";
+import { TripRaces } from "../../race/RaceCards";
+import type { TripDetails } from "../tripRepository";
 import { countedSpan } from "../tripAnalysis";
+import { CourseResult } from "./CourseResult";
 import type { Cursor } from "./cursor";
 import { ManeuverRow } from "./ManeuverRow";
 import { ManeuverSummaries } from "./ManeuverSummaries";
+import { PerformanceSection } from "./PerformanceSection";
 import { Scrubber } from "./Scrubber";
 import { TripWind } from "./TripWind";
 
-interface AnalysisSheetProps extends LogbookEntry {
+const SECTIONS = [
+  { value: "maneuvers", label: "Manoeuvres" },
+  { value: "speed", label: "Speed" },
+] as const;
+
+interface AnalysisSheetProps extends TripDetails {
   points: readonly TrackPoint[];
   cursor: Cursor;
   chosen: Maneuver | null;
@@ -28,6 +37,7 @@ interface AnalysisSheetProps extends LogbookEntry {
 export function AnalysisSheet({
   trip,
   maneuvers,
+  courses,
   points,
   cursor,
   chosen,
@@ -39,7 +49,9 @@ export function AnalysisSheet({
   const { paddingBottom } = usePagePadding();
   const [raised, setRaised] = useState(false);
 
-  function show(maneuver: Maneuver): void {
+  const [section, setSection] = useState<"maneuvers" | "speed">("maneuvers");
+
+  function showManeuver(maneuver: Maneuver): void {
     setRaised(false);
     cursor.setState({ t: maneuver.t });
     onChoose(maneuver);
@@ -66,18 +78,28 @@ export function AnalysisSheet({
       header={figures}
     >
       <FlashList
-        data={maneuvers}
+        data={section === "maneuvers" ? maneuvers : []}
         keyExtractor={({ t }) => String(t)}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
           <Column style={[styles.block, { paddingTop: space.half }]}>
+            {courses
+              .filter(({ raceId }) => raceId === "")
+              .map((tripCourse) => (
+                <CourseResult key={tripCourse.course.id} tripCourse={tripCourse} />
+              ))}
+            <TripRaces tripId={trip.id} />
             <TripWind trip={trip} onSetDirection={onSetWind} />
             <ManeuverSummaries maneuvers={maneuvers} windKnown={trip.windBasis !== "none"} />
+            <Column gap={space.one} style={{ paddingTop: space.one }}>
+              <Segments label="Analysis" options={SECTIONS} value={section} onChange={setSection} />
+              {section === "speed" && <PerformanceSection trip={trip} points={points} />}
+            </Column>
           </Column>
         }
         renderItem={({ item }) => (
-          <ManeuverRow maneuver={item} chosen={item === chosen} onPress={() => show(item)} />
+          <ManeuverRow maneuver={item} chosen={item === chosen} onPress={() => showManeuver(item)} />
         )}
       />
     </Sheet>

@@ -1,27 +1,35 @@
 import { type ReactElement, useState } from "react";
 import { useServices } from "../../../platform/useServices";
-import type { Trip } from "../../../storage/trips";
+import { mayHoldTime } from "../../../storage/tripCourses";
 import { retained } from "../retention";
 import { RetentionChoice } from "../RetentionChoice";
-import { useLogbook } from "../useLogbook";
+import type { TripDetails } from "../tripRepository";
+import { useTripRepository } from "../useTripRepository";
 import { EditSheet } from "./EditSheet";
 import { useDeleteTrip } from "./useDeleteTrip";
 
-export function RetentionSheet({ trip, onClose }: { trip: Trip; onClose(): void }): ReactElement {
+export function RetentionSheet({
+  details,
+  onClose,
+}: {
+  details: TripDetails;
+  onClose(): void;
+}): ReactElement {
+  const { trip, courses } = details;
   const { clock } = useServices();
-  const logbook = useLogbook();
-  const deleteTrip = useDeleteTrip(trip);
+  const tripRepository = useTripRepository();
+  const deleteTrip = useDeleteTrip(details);
   const [retention, setRetention] = useState(trip.retention);
 
-  function save(): Promise<void> {
-    const overdue = (retained(retention, trip.endedAt).expiresAt ?? Infinity) <= clock.now();
-    if (overdue) return deleteTrip("It ended more than 48 hours ago, so choosing 48 h deletes it now.");
-    return logbook.setRetention(trip.id, retention).then(onClose);
+  function saveRetention(): Promise<void> {
+    const isExpired = (retained(retention, trip.endedAt).expiresAt ?? Infinity) <= clock.now();
+    if (isExpired) return deleteTrip("It ended more than 48 hours ago, so choosing 48 h deletes it now.");
+    return tripRepository.setRetention(trip.id, retention).then(onClose);
   }
 
   return (
-    <EditSheet title="Keep this trip?" onSave={save} onClose={onClose}>
-      <RetentionChoice value={retention} onChange={setRetention} />
+    <EditSheet title="Keep this trip?" onSave={saveRetention} onClose={onClose}>
+      <RetentionChoice mayHoldTime={mayHoldTime(courses)} value={retention} onChange={setRetention} />
     </EditSheet>
   );
 }

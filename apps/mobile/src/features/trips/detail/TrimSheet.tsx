@@ -10,7 +10,7 @@ import { useColours } from "../../../design-system/useColours";
 import { timeToTheSecond } from "../../../format/times";
 import type { Trip } from "../../../storage/trips";
 import { countedSpan } from "../tripAnalysis";
-import { useLogbook } from "../useLogbook";
+import { useTripRepository } from "../useTripRepository";
 import type { Cursor } from "./cursor";
 import { EditSheet } from "./EditSheet";
 import { across, shareOf, SpeedChart } from "./SpeedChart";
@@ -32,7 +32,7 @@ interface TrimSheetProps {
 }
 
 export function TrimSheet({ trip, points, cursor, onPreview, onClose }: TrimSheetProps): ReactElement {
-  const logbook = useLogbook();
+  const tripRepository = useTripRepository();
   const { surface, tertiary } = useColours();
   const whole = { fromT: trip.startedAt, toT: trip.endedAt };
   const [span, setSpan] = useState(countedSpan(trip));
@@ -59,7 +59,7 @@ export function TrimSheet({ trip, points, cursor, onPreview, onClose }: TrimShee
     <EditSheet
       title="Trim"
       reset={{ label: "Whole trip", onPress: () => settle(whole) }}
-      onSave={() => logbook.correct(trip.id, { trimFromT, trimToT }).then(onClose)}
+      onSave={() => tripRepository.applyCorrections(trip.id, { trimFromT, trimToT }).then(onClose)}
       onClose={onClose}
     >
       <Text variant="caption" muted>

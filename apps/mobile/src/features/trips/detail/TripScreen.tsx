@@ -11,11 +11,11 @@ import { space } from "../../../design-system/tokens";
 import { useServices } from "../../../platform/useServices";
 import type { Trip } from "../../../storage/trips";
 import { exportGpx } from "../exportGpx";
-import type { LogbookEntry } from "../logbook";
+import type { TripDetails } from "../tripRepository";
 import { OpenedTrip } from "../OpenedTrip";
 import { countedSpan } from "../tripAnalysis";
 import { tripName, tripTimes } from "../tripName";
-import { useLogbook, useTrack } from "../useLogbook";
+import { useTripRepository, useTrack } from "../useTripRepository";
 import { AnalysisSheet } from "./AnalysisSheet";
 import { createCursor } from "./cursor";
 import { RetentionSheet } from "./RetentionSheet";
@@ -29,17 +29,22 @@ const NOT_READ_YET: TrackPoint[] = [];
 
 export function TripScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
   const { tripId } = route.params;
-  return <OpenedTrip tripId={tripId}>{(entry) => <TripDetail key={tripId} {...entry} />}</OpenedTrip>;
+  return (
+    <OpenedTrip tripId={tripId}>{(details) => <TripDetail key={tripId} details={details} />}</OpenedTrip>
+  );
 }
 
-function TripDetail({ trip, maneuvers }: LogbookEntry): ReactElement {
+function TripDetail({ details }: { details: TripDetails }): ReactElement {
+  const { trip, maneuvers } = details;
   const navigation = useNavigation();
   const services = useServices();
-  const logbook = useLogbook();
-  const deleteTrip = useDeleteTrip(trip);
+  const tripRepository = useTripRepository();
+  const deleteTrip = useDeleteTrip(details);
   const { data: points = NOT_READ_YET, error, refetch } = useTrack(trip.id);
   const [cursor] = useState(createCursor);
-  const [sheet, setSheet] = useState<"analysis" | "trim" | "wind" | "retention">("analysis");
+  const [sheet, setSheet] = useState<"analysis" | "trim" | "wind" | "retention">(
+    trip.isRetentionPending ? "retention" : "analysis",
+  );
   const [trimPreview, setTrimPreview] = useState<TimeSpan | null>(null);
   const [chosenT, setChosenT] = useState<number | null>(null);
   const [exporting, watch] = useProgress();
@@ -52,8 +57,19 @@ function TripDetail({ trip, maneuvers }: LogbookEntry): ReactElement {
   }
 
   const closeSheet = (): void => showSheet("analysis");
-  const share = (): Promise<void> => watch((watching) => exportGpx(services, logbook, trip, watching));
+  const exportTrip = (): Promise<void> =>
+    watch((watching) => exportGpx(services, tripRepository, trip, watching));
   const choices: MenuChoice[] = [
+    {
+      label: "Share Sticker",
+      icon: "image-outline",
+      onPress: () => navigation.navigate("Sticker", { tripId: trip.id }),
+    },
+    {
+      label: "Compare",
+      icon: "git-compare-outline",
+      onPress: () => navigation.navigate("Compare", { tripId: trip.id }),
+    },
     {
       label: "Rename",
       icon: "create-outline",
@@ -71,7 +87,7 @@ function TripDetail({ trip, maneuvers }: LogbookEntry): ReactElement {
       subtitle={`${tripTimes(trip, now)} · ${SOURCES[trip.source]}`}
       actions={
         <>
-          <RoundButton icon="share-outline" label="Export GPX" onPress={share} />
+          <RoundButton icon="share-outline" label="Export GPX" onPress={exportTrip} />
           <MoreMenu choices={choices} />
         </>
       }
@@ -95,8 +111,7 @@ function TripDetail({ trip, maneuvers }: LogbookEntry): ReactElement {
       )}
       {sheet === "analysis" && (
         <AnalysisSheet
-          trip={trip}
-          maneuvers={maneuvers}
+          {...details}
           points={points}
           cursor={cursor}
           chosen={chosen}
@@ -114,7 +129,7 @@ function TripDetail({ trip, maneuvers }: LogbookEntry): ReactElement {
         />
       )}
       {sheet === "wind" && <WindSheet trip={trip} onClose={closeSheet} />}
-      {sheet === "retention" && <RetentionSheet trip={trip} onClose={closeSheet} />}
+      {sheet === "retention" && <RetentionSheet details={details} onClose={closeSheet} />}
     </Screen>
   );
 }

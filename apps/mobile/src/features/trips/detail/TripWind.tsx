@@ -5,7 +5,7 @@ import { Column, Row } from "../../../design-system/Stack";
 import { Text } from "../../../design-system/Text";
 import { bearing } from "../../../format/directions";
 import type { Trip } from "../../../storage/trips";
-import { usePastWind } from "../useLogbook";
+import { usePastWind } from "../useTripRepository";
 import { WindLine } from "../WindLine";
 
 const BASES: Record<Exclude<WindBasis, "none">, string> = {

@@ -4,15 +4,15 @@ import { RoundButton } from "../../../design-system/Button";
 import { Row } from "../../../design-system/Stack";
 import { Text } from "../../../design-system/Text";
 import type { Trip } from "../../../storage/trips";
-import { useLogbook } from "../useLogbook";
+import { useTripRepository } from "../useTripRepository";
 import { EditSheet } from "./EditSheet";
 import { DIAL_STEP_DEG, WindDial } from "./WindDial";
 
 export function WindSheet({ trip, onClose }: { trip: Trip; onClose(): void }): ReactElement {
-  const logbook = useLogbook();
+  const tripRepository = useTripRepository();
   const [deg, setDeg] = useState(compassDeg(Math.round(trip.windUsedDeg ?? 0)));
   const save = (sailorWindDeg: number | null): Promise<void> =>
-    logbook.correct(trip.id, { sailorWindDeg }).then(onClose);
+    tripRepository.applyCorrections(trip.id, { sailorWindDeg }).then(onClose);
 
   return (
     <EditSheet

@@ -1,41 +1,54 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { Banner } from "../../../design-system/Banner";
 import { Button } from "../../../design-system/Button";
 import { Progress, useProgress } from "../../../design-system/Progress";
 import { Column } from "../../../design-system/Stack";
 import { space } from "../../../design-system/tokens";
 import { type Message, messages } from "../../../messages/catalogue";
-import { messageFor } from "../../../messages/problem";
+import { getErrorMessage } from "../../../messages/errors";
 import { tell } from "../../../messages/tell";
+import type { PickedFile } from "../../../platform/files/fileService";
 import { Cancelled } from "../../../platform/pace";
 import { useServices } from "../../../platform/useServices";
 import { importGpx } from "../importGpx";
-import { useLogbook } from "../useLogbook";
+import { useTripRepository } from "../useTripRepository";
 
-export function ImportButton(): ReactElement {
+/** A file that another app has handed over. Each new object is imported once. */
+export interface OpenedFile {
+  uri: string;
+}
+
+export function ImportButton({ openedFile }: { openedFile?: OpenedFile }): ReactElement {
   const navigation = useNavigation();
   const services = useServices();
-  const logbook = useLogbook();
+  const tripRepository = useTripRepository();
   const [underway, watch] = useProgress();
   // It stays until dismissed, because the sailor may need the cause to mend the file.
   const [refusal, setRefusal] = useState<Message | null>(null);
 
-  async function pickAndImport(): Promise<void> {
-    const file = await services.files.pick();
-    if (!file) return;
-    setRefusal(null);
+  async function importFile(pendingFile: Promise<PickedFile | null>): Promise<void> {
     try {
+      const file = await pendingFile;
+      if (!file) return;
+      setRefusal(null);
       const { tripIds, added, skippedPoints } = await watch((watching) =>
-        importGpx(services, logbook, file, watching),
+        importGpx(services, tripRepository, file, watching),
       );
       tell(added > 0 ? messages.imported(added, skippedPoints) : messages.alreadyImported);
       if (tripIds.length === 1 && navigation.isFocused())
         navigation.navigate("Trip", { tripId: tripIds[0]! });
     } catch (error) {
-      if (!(error instanceof Cancelled)) setRefusal(messageFor(error));
+      if (!(error instanceof Cancelled)) setRefusal(getErrorMessage(error));
     }
   }
+
+  const importOpenedFile = useEffectEvent(
+    ({ uri }: OpenedFile) => void importFile(services.files.openUri(uri)),
+  );
+  useEffect(() => {
+    if (openedFile) importOpenedFile(openedFile);
+  }, [openedFile]);
 
   return (
     <Column gap={space.one}>
@@ -43,7 +56,11 @@ export function ImportButton(): ReactElement {
       {underway ? (
         <Progress label="Importing" {...underway} />
       ) : (
-        <Button icon="download-outline" label="Import GPX" onPress={pickAndImport} />
+        <Button
+          icon="download-outline"
+          label="Import GPX"
+          onPress={() => importFile(services.files.pick())}
+        />
       )}
     </Column>
   );

@@ -4,17 +4,17 @@ import { gpx, pickedFile, trk } from "../../../../../test/support/gpxText";
 import { NOON, ONE_TACK, sail, windFrom } from "../../../../../test/support/sailing";
 import { TestPhone } from "../../../../../test/support/testPhone";
 import { Cancelled } from "../../platform/pace";
-import { startChores } from "../../shell/runtime";
+import { startMaintenance } from "../../shell/runtime";
 import { exportGpx } from "./exportGpx";
 import { importGpx } from "./importGpx";
 
 const importOn = ({ app }: TestPhone, file, watching?) =>
-  importGpx(app.services, app.logbook, file, watching);
-const tripsOn = ({ app }: TestPhone) => app.logbook.list(null, 99);
+  importGpx(app.services, app.tripRepository, file, watching);
+const tripsOn = ({ app }: TestPhone) => app.tripRepository.listTrips(null, 99);
 
 async function exported(phone: TestPhone, id: string) {
-  const { services, logbook } = phone.app;
-  await exportGpx(services, logbook, (await logbook.entry(id)).trip);
+  const { services, tripRepository } = phone.app;
+  await exportGpx(services, tripRepository, (await tripRepository.findTripDetails(id)).trip);
   return phone.shared.at(-1);
 }
 
@@ -22,12 +22,14 @@ describe("retention", () => {
   test("a 48 h trip goes with its points, wind and manoeuvres when the app returns to the front", async () => {
     const phone = new TestPhone();
     phone.wind.current = async () => windFrom(0);
-    const { trip } = await phone.record(sail(ONE_TACK), "h48");
+    const { trip } = await phone.recordTrip(sail(ONE_TACK), "h48");
     const rows = () =>
-      Promise.all(["trips", "trackPoints", "windSamples", "maneuvers"].map((table) => phone.count(table)));
+      Promise.all(
+        ["trips", "trackPoints", "windSamples", "maneuvers"].map((table) => phone.countRows(table)),
+      );
 
     phone.now = trip.endedAt + 48 * HOUR_MS - 1;
-    const stop = startChores(phone.app);
+    const stop = startMaintenance(phone.app);
     await phone.setInFront(false);
     expect(await rows()).toEqual([1, 131, 1, 1]);
     phone.now++;
@@ -38,18 +40,18 @@ describe("retention", () => {
 
   test("a trip made permanent again stays", async () => {
     const phone = new TestPhone();
-    const { trip } = await phone.record(sail(ONE_TACK), "h48");
-    await phone.app.logbook.setRetention(trip.id, "permanent");
+    const { trip } = await phone.recordTrip(sail(ONE_TACK), "h48");
+    await phone.app.tripRepository.setRetention(trip.id, "permanent");
     phone.now += 49 * HOUR_MS;
-    await phone.app.logbook.removeExpired();
+    await phone.app.tripRepository.deleteExpiredTrips();
     expect(await tripsOn(phone)).toMatchObject([{ retention: "permanent", expiresAt: null }]);
   });
 });
 
 test("a trim takes the drive home out of figures and export, and can be undone", async () => {
   const phone = new TestPhone();
-  const { logbook } = phone.app;
-  const { trip } = await phone.record(
+  const { tripRepository } = phone.app;
+  const { trip } = await phone.recordTrip(
     sail([
       { s: 600, kn: 6, cog: 90 },
       { s: 300, kn: 27, cog: 90 },
@@ -57,25 +59,25 @@ test("a trim takes the drive home out of figures and export, and can be undone",
     "h48",
   );
 
-  await logbook.correct(trip.id, { trimToT: NOON + 600_000 });
+  await tripRepository.applyCorrections(trip.id, { trimToT: NOON + 600_000 });
   expect(await tripsOn(phone)).toMatchObject([
     { maxSpeedKn: expect.closeTo(6), durationS: 600, expiresAt: trip.expiresAt },
   ]);
   expect((await exported(phone, trip.id)).content.match(/<trkpt/g)).toHaveLength(601);
 
-  await logbook.correct(trip.id, { trimToT: null });
+  await tripRepository.applyCorrections(trip.id, { trimToT: null });
   expect(await tripsOn(phone)).toEqual([trip]);
 });
 
 describe("wind after the trip", () => {
   test("past wind turns a turn into a tack, and is fetched once", async () => {
     const phone = new TestPhone();
-    const { logbook } = phone.app;
-    const { trip } = await phone.record(sail(ONE_TACK));
+    const { tripRepository } = phone.app;
+    const { trip } = await phone.recordTrip(sail(ONE_TACK));
     phone.wind.past = vi.fn(async () => [windFrom(0)]);
-    await logbook.fillInWind(trip.id);
-    await logbook.fillInWind(trip.id);
-    expect(await logbook.entry(trip.id)).toMatchObject({
+    await tripRepository.backfillWind(trip.id);
+    await tripRepository.backfillWind(trip.id);
+    expect(await tripRepository.findTripDetails(trip.id)).toMatchObject({
       trip: { windAvgKn: 12 },
       maneuvers: [{ type: "tack" }],
     });
@@ -84,13 +86,13 @@ describe("wind after the trip", () => {
 
   test("two corrections at once both hold", async () => {
     const phone = new TestPhone();
-    const { logbook } = phone.app;
-    const { trip } = await phone.record(sail(ONE_TACK));
+    const { tripRepository } = phone.app;
+    const { trip } = await phone.recordTrip(sail(ONE_TACK));
     await Promise.all([
-      logbook.correct(trip.id, { sailorWindDeg: 180 }),
-      logbook.correct(trip.id, { trimFromT: NOON + 10_000 }),
+      tripRepository.applyCorrections(trip.id, { sailorWindDeg: 180 }),
+      tripRepository.applyCorrections(trip.id, { trimFromT: NOON + 10_000 }),
     ]);
-    expect(await logbook.entry(trip.id)).toMatchObject({
+    expect(await tripRepository.findTripDetails(trip.id)).toMatchObject({
       trip: { durationS: 120 },
       maneuvers: [{ type: "gybe" }],
     });
@@ -99,10 +101,10 @@ describe("wind after the trip", () => {
 
 test("an analysis by an older analyser is redone", async () => {
   const phone = new TestPhone();
-  const saved = await phone.record(sail(ONE_TACK));
+  const saved = await phone.recordTrip(sail(ONE_TACK));
   await phone.sql.execAsync("UPDATE trips SET analyserVersion = 0, distanceM = 1; DELETE FROM maneuvers");
-  await phone.launch().logbook.redoOutdatedAnalyses();
-  expect(await phone.app.logbook.entry(saved.trip.id)).toEqual(saved);
+  await phone.launchApp().tripRepository.updateOutdatedAnalyses();
+  expect(await phone.app.tripRepository.findTripDetails(saved.trip.id)).toEqual(saved);
 });
 
 describe("import", () => {
@@ -113,11 +115,11 @@ describe("import", () => {
       { s: 5, kn: 14, cog: 90 },
       { s: 60, kn: 6, cog: 90 },
     ];
-    const { trip } = await phone.record(sail(surf, { t: NOON + 40_000 }));
+    const { trip } = await phone.recordTrip(sail(surf, { t: NOON + 40_000 }));
     const { tripIds } = await importOn(phone, pickedFile((await exported(phone, trip.id)).content));
 
     expect(tripIds).not.toContain(trip.id);
-    expect((await phone.app.logbook.entry(tripIds[0])).trip).toMatchObject({
+    expect((await phone.app.tripRepository.findTripDetails(tripIds[0])).trip).toMatchObject({
       source: "import",
       retention: "permanent",
       durationS: trip.durationS,
@@ -146,7 +148,7 @@ describe("import", () => {
     const controller = new AbortController();
     const watching = { signal: controller.signal, onProgress: (share) => share > 0.7 && controller.abort() };
     await expect(importOn(phone, pickedFile(text), watching)).rejects.toThrow(Cancelled);
-    expect([await phone.count("trips"), await phone.count("trackPoints")]).toEqual([0, 0]);
+    expect([await phone.countRows("trips"), await phone.countRows("trackPoints")]).toEqual([0, 0]);
   });
 
   test("a file over 20 MB is refused unread", async () => {
@@ -158,17 +160,19 @@ describe("import", () => {
 
 test("a trip's name cannot steer where its file goes", async () => {
   const phone = new TestPhone();
-  const { trip } = await phone.record(sail(ONE_TACK));
-  await phone.app.logbook.rename(trip.id, '../Kiel & <Förde>: "1"');
+  const { trip } = await phone.recordTrip(sail(ONE_TACK));
+  await phone.app.tripRepository.renameTrip(trip.id, '../Kiel & <Förde>: "1"');
   expect((await exported(phone, trip.id)).name).toMatch(/^2027-07-1[45]-Kiel-Förde-1\.gpx$/);
 });
 
 test("the list pages through trips that began in the same second", async () => {
   const phone = new TestPhone();
   await importOn(phone, pickedFile(gpx(...[5, 6, 7].map((kn) => trk(sail([{ s: 9, kn, cog: 0 }]))))));
-  const firstTwo = await phone.app.logbook.list(null, 2);
-  expect([...firstTwo, ...(await phone.app.logbook.list(firstTwo[1], 2))]).toEqual(await tripsOn(phone));
-  expect(await phone.count("trips")).toBe(3);
+  const firstTwo = await phone.app.tripRepository.listTrips(null, 2);
+  expect([...firstTwo, ...(await phone.app.tripRepository.listTrips(firstTwo[1], 2))]).toEqual(
+    await tripsOn(phone),
+  );
+  expect(await phone.countRows("trips")).toBe(3);
 });
 
 test("a database from a newer release is left alone", async () => {

@@ -1,0 +1,155 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import { getRacePhase, type RaceRoom, type User } from "@tackwake/contracts";
+import { SECOND_MS } from "@tackwake/sailing";
+import { type ReactElement, useState } from "react";
+import type { ConnectionState, RoomConnection } from "../../../api/roomConnection";
+import { useRoom, useServerT } from "../../../api/useRoom";
+import { BottomModal } from "../../../design-system/BottomModal";
+import { RoundButton } from "../../../design-system/Button";
+import { formatCode } from "../../../design-system/CodeField";
+import { MapLayout } from "../../../design-system/MapLayout";
+import { Screen } from "../../../design-system/Screen";
+import { TouchLock } from "../../../design-system/TouchLock";
+import { counted } from "../../../messages/catalogue";
+import { useWhileSeen } from "../../../platform/useWhileSeen";
+import { useUnits } from "../../../preferences/usePreferences";
+import { Invitation } from "../../live/Invitation";
+import { RoomPlaceholder } from "../../live/RoomPlaceholder";
+import { SignInGate } from "../../profile/SignInGate";
+import { BoatList } from "../BoatList";
+import { BoatModal } from "../BoatModal";
+import { FleetChart, type FleetChartProps } from "../fleet/FleetChart";
+import { useRaceSession } from "../useRaceSession";
+import { getFleetRows } from "./fleetRows";
+import { hasFooter, RaceFooter } from "./RaceFooter";
+import { RaceHeader } from "./RaceHeader";
+import { RaceMenu } from "./RaceMenu";
+import { PhasePill, RaceBanners } from "./RaceStatus";
+import type { RaceView } from "./raceView";
+import { useFleetTracks } from "./useFleetTracks";
+
+/** A boat moves about one point per frame at the follow zoom. */
+const FRAME_INTERVAL_MS = 200;
+/** The fleet is drawn slightly in the past, so that most boats are between two known positions. */
+const RENDER_DELAY_MS = 1500;
+
+function LiveFleetChart(props: Omit<FleetChartProps, "t">): ReactElement {
+  const t = Math.min(useServerT(FRAME_INTERVAL_MS) - RENDER_DELAY_MS, props.room.race.endedAt ?? Infinity);
+  return <FleetChart {...props} t={t} />;
+}
+
+interface LiveRaceProps {
+  ticket: string;
+  user: User;
+  room: RaceRoom;
+  connection: RoomConnection;
+  connectionStatus: ConnectionState["status"];
+}
+
+function LiveRace({ ticket, user, room, connection, connectionStatus }: LiveRaceProps): ReactElement {
+  const { race, course, entries } = room;
+  const units = useUnits();
+  const serverT = useServerT(SECOND_MS);
+  const { participation } = useWhileSeen(useRaceSession().state);
+  const boat = participation?.boat?.raceId === race.id ? participation.boat : null;
+  const tracks = useFleetTracks(connection, boat);
+  const isHost = race.hostId === user.id;
+  const view: RaceView = {
+    ticket,
+    room,
+    connectionStatus,
+    serverT,
+    phase: getRacePhase(race, serverT),
+    userId: user.id,
+    isHost,
+    boat,
+  };
+
+  const [followedTrackId, setFollowedTrackId] = useState<number | null>(null);
+  const [selectedTrackId, setSelectedTrackId] = useState<number | null>(null);
+  const [isInviting, setIsInviting] = useState(
+    isHost && race.state === "open" && race.raceNumber === 1 && entries.length === 0,
+  );
+  const rows = getFleetRows(view, tracks, units);
+
+  return (
+    <Screen
+      title={course.name}
+      subtitle={`Race ${race.raceNumber} · Code ${formatCode(race.code)} · ${counted(entries.length, "boat")}`}
+      actions={
+        <>
+          <RoundButton icon="person-add-outline" label="Invite" onPress={() => setIsInviting(true)} />
+          <RaceMenu view={view} />
+        </>
+      }
+    >
+      <MapLayout
+        map={
+          <LiveFleetChart
+            room={room}
+            tracks={tracks}
+            followedTrackId={followedTrackId}
+            onFollow={setFollowedTrackId}
+            pills={<PhasePill view={view} />}
+            banners={<RaceBanners view={view} />}
+            buttons={<TouchLock floating />}
+          />
+        }
+        header={
+          <RaceHeader
+            view={view}
+            ownRank={rows.find(({ entry }) => entry.userId === user.id)?.rank ?? null}
+          />
+        }
+        bodyFraction={view.phase === "finished" ? 0.4 : 0.22}
+        footer={hasFooter(view) && <RaceFooter view={view} />}
+      >
+        <BoatList
+          rows={rows}
+          emptyText={view.phase === "finished" ? "" : "No boat has joined yet."}
+          onSelect={setSelectedTrackId}
+        />
+      </MapLayout>
+      <BoatModal
+        room={room}
+        trackId={selectedTrackId}
+        onFollow={setFollowedTrackId}
+        onClose={() => setSelectedTrackId(null)}
+      />
+      {isInviting && (
+        <BottomModal title="Invite to this race" onClose={() => setIsInviting(false)}>
+          <Invitation kind="race" code={race.code} ticket={ticket} />
+        </BottomModal>
+      )}
+    </Screen>
+  );
+}
+
+function ConnectedRace({ ticket, user }: { ticket: string; user: User }): ReactElement {
+  const { status, room, connection } = useRoom(ticket);
+  if (room?.kind === "race" && status !== "notFound") {
+    return (
+      <LiveRace
+        key={room.race.id}
+        ticket={ticket}
+        user={user}
+        room={room}
+        connection={connection}
+        connectionStatus={status}
+      />
+    );
+  }
+  return (
+    <Screen title="Race">
+      <RoomPlaceholder status={room ? "notFound" : status} />
+    </Screen>
+  );
+}
+
+export function RaceScreen({ route }: StaticScreenProps<{ ticket: string }>): ReactElement {
+  return (
+    <SignInGate screenTitle="Race" purpose="join or watch this race">
+      {(user) => <ConnectedRace ticket={route.params.ticket} user={user} />}
+    </SignInGate>
+  );
+}

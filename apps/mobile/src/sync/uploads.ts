@@ -1,0 +1,30 @@
+import type { CourseInput, EndpointInput, ErrorCode } from "@tackwake/contracts";
+
+/** Every upload carries an id generated on the phone, so the server stores a retry once. */
+export interface UploadPayloads {
+  saveCourse: CourseInput;
+  deleteCourse: { id: string; name: string };
+  /** Sends the trip's deletion or expiry, then the best remaining time on each course, as they are at that moment. */
+  syncTrip: { tripId: string; courseIds: string[] };
+  /** The track is read from the trip when the upload is sent. */
+  completeEntry: {
+    raceId: string;
+    tripId: string;
+    retiredAt: number | null;
+    track: { fromT: number; toT: number; offsetMs: number } | null;
+  };
+  endShare: EndpointInput<"endShare">;
+}
+
+export type UploadType = keyof UploadPayloads;
+
+export type Upload = {
+  [Type in UploadType]: {
+    id: string;
+    userId: string;
+    type: Type;
+    payload: UploadPayloads[Type];
+    /** Set once the server has refused it. It then stays in the queue, unsent, until the user dismisses it. */
+    refusal?: ErrorCode;
+  };
+}[UploadType];
