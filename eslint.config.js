@@ -65,6 +65,7 @@ export default defineConfig(
     files: ["apps/mobile/src/**/*.{ts,tsx}"],
     ignores: [...TESTS, "**/design-system/colours.ts"],
     rules: {
+      "import-x/no-extraneous-dependencies": ["error", { packageDir: "./apps/mobile" }],
       "no-restricted-syntax": [
         "error",
         { selector: "Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]", message: "Use a colour role." },

@@ -1,3 +1,5 @@
+import AxeBuilder from "@axe-core/playwright";
+import jsQR from "jsqr";
 import { readFile } from "node:fs/promises";
 import { expect, type Locator, type Page } from "@playwright/test";
 import { PNG } from "pngjs";
@@ -50,7 +52,54 @@ export class Phone {
   }
 
   async clickPanel(...labels) {
-    for (const label of labels) await this.panel.getByText(label, { exact: true }).click();
+    for (const label of labels) {
+      await this.panel.getByText(label, { exact: true }).click();
+      await expect(this.panel.locator("[aria-busy=true]")).toHaveCount(0);
+    }
+  }
+
+  getPanelSection(name) {
+    return this.panel.getByRole("group", { name, exact: true });
+  }
+
+  fillField(label, text) {
+    return this.getControl(label, "textbox").fill(text);
+  }
+
+  async enterLiveCode(code) {
+    await this.openTab("Live");
+    await this.fillField("Six-digit code", code);
+    await this.getControl("Six-digit code", "textbox").press("Enter");
+  }
+
+  async readInvitationCode() {
+    return (await this.getFigure("Code").getAttribute("aria-label")).replace(/\D/g, "");
+  }
+
+  /** Scans the invitation's QR code. */
+  async readInvitationLink() {
+    const { data, width, height } = PNG.sync.read(
+      await this.getControl("QR code of the link", "img").screenshot(),
+    );
+    return jsQR(new Uint8ClampedArray(data), width, height).data;
+  }
+
+  async tapMap(mapName, [xFraction, yFraction]) {
+    const map = this.getControl(mapName, "region").locator("canvas");
+    const { width, height } = await map.boundingBox();
+    await map.click({ position: { x: xFraction * width, y: yFraction * height } });
+  }
+
+  async expectAccessible() {
+    const axe = new AxeBuilder({ page: this.page })
+      .include("[role=main]")
+      .withTags(["wcag2a", "wcag2aa", "wcag21aa"]);
+    const listViolations = async () =>
+      (await axe.analyze()).violations.map(
+        ({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, "")}`,
+      );
+    // Polling lets a fade finish, during which contrast is low.
+    await expect.poll(listViolations).toEqual([]);
   }
 
   async pickFile(open: () => Promise<void>, content, name = "track.gpx", mimeType = "application/gpx+xml") {
@@ -69,7 +118,7 @@ export class Phone {
   }
 
   async setRoute(fixes) {
-    await this.pickFile(() => this.clickPanel("GPX file…"), gpx(trk(fixes)));
+    await this.pickFile(() => this.panel.getByText("GPX file…").click(), gpx(trk(fixes)));
     await expect(this.panel).toContainText("waits for Start");
   }
 

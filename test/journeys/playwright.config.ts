@@ -2,6 +2,7 @@ import { defineConfig } from "@playwright/test";
 import { findChromium } from "../support/chromium";
 
 export default defineConfig({
+  tsconfig: "./tsconfig.json",
   testMatch: "*.journey.ts",
   outputDir: "../../test-results",
   globalSetup: "../support/webBuilds.ts",

@@ -1,10 +1,21 @@
+import { Column } from "@tackwake/mobile/src/design-system/Stack";
 import { Root } from "@tackwake/mobile/src/shell/Root";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 const FIND_OPTIONS = { timeout: 20_000 };
+const LAYOUT_EVENT = { nativeEvent: { layout: { width: 390, height: 400 } } };
 const mounted = [];
 
-afterEach(() => mounted.splice(0).forEach(({ app }) => app.queries.clear()));
+afterEach(async () => {
+  for (const { app } of mounted.splice(0)) {
+    // Each of these holds a timer that would keep Jest running.
+    await act(async () => {
+      app.countdown.performAction("cancel");
+      await app.accountActions.signOut();
+    });
+    app.queries.clear();
+  }
+});
 
 export async function mountApp(phone) {
   mounted.push(phone);
@@ -21,11 +32,18 @@ export async function tapControl(name, role = "button") {
   await act(async () => fireEvent.press(control));
 }
 
+/** Gives a size to each column that waits for one before it renders its content. */
+export async function layOutScreen() {
+  await act(async () =>
+    screen.UNSAFE_getAllByType(Column).forEach(({ props }) => props.onLayout?.(LAYOUT_EVENT)),
+  );
+}
+
 /** Lays a chart out, as a phone would, and returns the GeoJSON that reaches the native map, by source. */
 export async function getMapSources(chartName) {
-  const layout = { nativeEvent: { layout: { width: 390, height: 400 } } };
-  await act(async () => fireEvent(screen.getByLabelText(chartName), "layout", layout));
-  await act(async () => fireEvent(screen.getByTestId("map-view"), "layout", layout));
+  await layOutScreen();
+  await act(async () => fireEvent(screen.getByLabelText(chartName), "layout", LAYOUT_EVENT));
+  await act(async () => fireEvent(screen.getByTestId("map-view"), "layout", LAYOUT_EVENT));
   const sources = screen.getByTestId("map-view").findAll(({ type }) => type === "MLRNGeoJSONSource");
   return Object.fromEntries(sources.map(({ props }) => [props.id, JSON.parse(props.data).features]));
 }

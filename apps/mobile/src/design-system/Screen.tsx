@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, type ViewStyle } from "react-native";
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RoundButton } from "./Button";
 import { Column, Row } from "./Stack";
@@ -52,6 +52,8 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      // A browser scrolls only a focusable region by keyboard.
+      tabIndex={Platform.OS === "web" ? 0 : undefined}
       contentContainerStyle={[styles.page, readingColumn, usePagePadding()]}
     >
       {children}

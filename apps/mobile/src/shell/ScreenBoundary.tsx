@@ -1,8 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { Button } from "../design-system/Button";
 import { Placard } from "../design-system/Placard";
+import { Column } from "../design-system/Stack";
 import { messages } from "../messages/catalogue";
 import { useServices } from "../platform/useServices";
 
@@ -18,9 +19,13 @@ function ScreenFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
 
 function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
   const { crashes } = useServices();
+  // In a browser, the tabs beside the visible one would otherwise take keyboard focus.
+  const webProps: object = { inert: !useIsFocused() };
   return (
     <ErrorBoundary FallbackComponent={ScreenFallback} onError={(error) => crashes.reportError(error)}>
-      {children}
+      <Column grow {...webProps}>
+        {children}
+      </Column>
     </ErrorBoundary>
   );
 }

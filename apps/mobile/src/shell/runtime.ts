@@ -120,11 +120,24 @@ function subscribeToEvents(runtime: Runtime): void {
 
 async function sendUpload(runtime: Runtime, client: ApiClient, upload: Upload): Promise<void> {
   const { id, userId, type, payload } = upload;
-  if (type === "saveCourse") await runtime.courseRepository.uploadCourse(client, userId, id, payload);
-  else if (type === "deleteCourse") await runtime.courseRepository.uploadDeletion(client, payload.id);
-  else if (type === "syncTrip") await syncTrip(runtime, client, userId, payload);
-  else if (type === "completeEntry") await uploadEntryCompletion(runtime, client, payload);
-  else await client.callEndpoint("endShare", payload);
+  switch (type) {
+    case "saveCourse":
+      await runtime.courseRepository.uploadCourse(client, userId, id, payload);
+      break;
+    case "deleteCourse":
+      await runtime.courseRepository.uploadDeletion(client, payload.id);
+      break;
+    case "syncTrip":
+      // A result that the host has changed since must not be posted as a time.
+      await runtime.raceSession.archive.refreshRecentRaces();
+      await syncTrip(runtime, client, userId, payload);
+      break;
+    case "completeEntry":
+      return uploadEntryCompletion(runtime, client, payload);
+    case "endShare":
+      await client.callEndpoint("endShare", payload);
+      return;
+  }
   // Awaited, so that a course is in the fetched list before it leaves the queue.
   await runtime.queries.invalidateQueries({ queryKey: [COURSES_KEY] });
 }

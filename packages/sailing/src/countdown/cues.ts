@@ -45,7 +45,13 @@ export const CUES: readonly Cue[] = [
 export function createAdjustmentCue(remainingS: number): Cue {
   const seconds = remainingS % 60;
   const minuteCue = MINUTE_CUES.find((cue) => cue.remainingS === remainingS - seconds);
-  if (!minuteCue) return { remainingS, words: `${seconds} Sekunden`, haptic: "adjustment" };
+  if (!minuteCue) {
+    return {
+      remainingS,
+      words: seconds === 1 ? "Eine Sekunde" : `${seconds} Sekunden`,
+      haptic: "adjustment",
+    };
+  }
   const words = seconds === 0 ? minuteCue.words : `${minuteCue.words} ${seconds}`;
   return { remainingS, words, haptic: "adjustment" };
 }

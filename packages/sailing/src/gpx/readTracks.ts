@@ -6,7 +6,7 @@ import { GpxError } from "./gpxError";
 import { readNumber, readTime } from "./values";
 import { sliceXml } from "./xmlSlices";
 
-const WANTED = new Set(["gpx", "trk", "trkpt", "name", "time", "speed", "course"]);
+const KEPT_ELEMENTS = ["gpx", "trk", "trkpt", "name", "time", "speed", "course"];
 const TRACK_DEPTH = 2;
 
 export interface GpxTrack {
@@ -95,7 +95,6 @@ export function* readTracks(text: string): Work<GpxContents> {
   const parser = new XMLParser({
     preserveOrder: true,
     jPath: false,
-    removeNSPrefix: true,
     ignoreAttributes: false,
     attributeNamePrefix: "",
     parseTagValue: false,
@@ -115,7 +114,7 @@ export function* readTracks(text: string): Work<GpxContents> {
     },
   });
 
-  for (const { xml, reopened, progress } of sliceXml(text, WANTED)) {
+  for (const { xml, reopened, progress } of sliceXml(text, KEPT_ELEMENTS)) {
     reopening = reopened;
     try {
       parser.parse(xml);

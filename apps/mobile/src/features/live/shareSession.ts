@@ -6,7 +6,7 @@ import { UserFacingError } from "../../messages/errors";
 import { ActiveStateSlot } from "../../storage/activeState";
 import type { FeatureContext } from "../featureContext";
 import type { RecorderObserver } from "../record/recorder";
-import { createTripPositionSource, measureFixOffsetMs } from "../record/tripPositionSource";
+import { createTripPositionSource } from "../record/tripPositionSource";
 
 /** The sailor is warned well before the viewers see "Signal lost". */
 const DELIVERY_TIMEOUT_MS = SIGNAL_TIMEOUT_MS / 2;
@@ -119,7 +119,8 @@ export class ShareSession implements RecorderObserver {
     const { recorder, connections, account } = this.context;
     const { share } = this.state.getState();
     if (share?.userId !== account.getUserId()) return null;
-    const fixOffsetMs = share.fixOffsetMs ?? measureFixOffsetMs(recorder, connections.serverClock);
+    const fixOffsetMs =
+      share.fixOffsetMs ?? recorder.measureFixOffsetMs(connections.serverClock.getServerT());
     if (fixOffsetMs !== share.fixOffsetMs) {
       this.state.setState({ share: { ...share, fixOffsetMs } });
       void this.slot.writeValue({ ...share, fixOffsetMs });

@@ -1,4 +1,4 @@
-import type { RaceEntry, RaceRoom } from "@tackwake/contracts";
+import { type RaceEntry, type RaceRoom, TRACKING_GRACE_MS } from "@tackwake/contracts";
 import { isStillRacing } from "@tackwake/sailing";
 
 /** The user's boat, from joining until the trip is saved. It carries over into later races. */
@@ -37,4 +37,21 @@ export function isHosting({ room, userId }: Participation): boolean {
 export function isRacing({ room, userId, boat }: Participation): boolean {
   const entry = findEntry(room, userId);
   return Boolean(boat?.isEntered && entry && isStillRacing(entry));
+}
+
+/** The boat's clock offset, or null while sending is paused. The host may still revoke a result that pauses it. */
+export function getSendingOffsetMs(
+  participation: Participation | null,
+  signedInUserId: string | null,
+): number | null {
+  if (!participation?.boat || participation.userId !== signedInUserId) return null;
+  const entry = findEntry(participation.room, participation.userId);
+  const isDeclaredDone = entry?.isSetByHost && (entry.status === "finished" || entry.reason === "retired");
+  return isDeclaredDone ? null : participation.boat.fixOffsetMs;
+}
+
+/** Late fixes from before her finish are still sent, and the way home is not. */
+export function getSendingUntilT(participation: Participation | null): number {
+  const finishT = participation && findEntry(participation.room, participation.userId)?.finishT;
+  return (finishT ?? Infinity) + TRACKING_GRACE_MS;
 }

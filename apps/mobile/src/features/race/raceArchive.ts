@@ -82,7 +82,12 @@ export class RaceArchive {
 
   async refreshRecentRaces(): Promise<void> {
     const races = await this.listRecentRaces(this.context.account.getUserId() ?? "");
-    await Promise.allSettled(races.map((race) => this.refreshRace(race)));
+    for (const race of races) {
+      await this.refreshRace(race).catch((error: unknown) => {
+        // Once the server has deleted the race, the stored results stand.
+        if (!isPermanentFailure(error)) throw error;
+      });
+    }
   }
 
   /** A download that fails for lack of a connection is repeated by `retryDownloads`. */

@@ -9,6 +9,7 @@ interface RaceLinkCallbacks {
   onConnectionChange(): void;
   /** Returns null while no position may be sent. */
   getOffsetMs(): number | null;
+  getUntilT(): number;
 }
 
 /** Holds the socket and the uplink that a participation needs. */
@@ -45,7 +46,7 @@ export class RaceLink {
       ],
     };
     if (!boat || this.sender) return;
-    const source = createTripPositionSource(database, { ...boat, getOffsetMs: this.callbacks.getOffsetMs });
+    const source = createTripPositionSource(database, { ...boat, ...this.callbacks });
     this.sender = { key, uplink: new Uplink(connection, source) };
   }
 

@@ -12,11 +12,16 @@ import type { Recording } from "../../storage/recording";
 import type { SoloCourse } from "../courses/soloCourse";
 import type { FeatureContext } from "../featureContext";
 import type { RecorderObserver } from "../record/recorder";
-import { measureFixOffsetMs } from "../record/tripPositionSource";
 import type { CountdownController } from "../timer/countdownController";
 import { queueEntryCompletion, requestEntry } from "./entryRequests";
 import { OwnRaceProgress } from "./ownRaceProgress";
-import { findEntry, isHosting, type Participation } from "./participation";
+import {
+  findEntry,
+  getSendingOffsetMs,
+  getSendingUntilT,
+  isHosting,
+  type Participation,
+} from "./participation";
 import { getRaceAnnouncement, REMOVAL_ANNOUNCEMENT } from "./raceAnnouncements";
 import { RaceArchive } from "./raceArchive";
 import { RaceLink } from "./raceLink";
@@ -45,7 +50,8 @@ export class RaceSession implements RecorderObserver {
     this.slot = new ActiveStateSlot(context.database, "race");
     this.link = new RaceLink(context, {
       onConnectionChange: () => void this.syncWithServer(),
-      getOffsetMs: () => this.getSendingOffsetMs(),
+      getOffsetMs: () => getSendingOffsetMs(this.state.getState().participation, context.account.getUserId()),
+      getUntilT: () => getSendingUntilT(this.state.getState().participation),
     });
     context.recorder.addObserver(this);
   }
@@ -135,15 +141,6 @@ export class RaceSession implements RecorderObserver {
     return this.context.connections.serverClock.getServerT();
   }
 
-  private getSendingOffsetMs(): number | null {
-    const { participation } = this.state.getState();
-    if (!participation?.boat || participation.userId !== this.context.account.getUserId()) return null;
-    const entry = findEntry(participation.room, participation.userId);
-    return entry?.status === "finished" || entry?.reason === "retired"
-      ? null
-      : participation.boat.fixOffsetMs;
-  }
-
   private syncWithServer(): Promise<void> {
     return this.updateParticipation(async (current) => {
       const { status, room } = this.link.getConnectionState()!;
@@ -160,7 +157,7 @@ export class RaceSession implements RecorderObserver {
 
   private measureOffset(current: Participation): Participation {
     if (current.boat?.fixOffsetMs !== null) return current;
-    const fixOffsetMs = measureFixOffsetMs(this.context.recorder, this.context.connections.serverClock);
+    const fixOffsetMs = this.context.recorder.measureFixOffsetMs(this.getServerT());
     return fixOffsetMs === null ? current : { ...current, boat: { ...current.boat, fixOffsetMs } };
   }
 

@@ -1,4 +1,4 @@
-import { type Fix, type Instant, isUsable, MINUTE_MS } from "@tackwake/sailing";
+import { type Fix, type Instant, isUsable, MINUTE_MS, SECOND_MS } from "@tackwake/sailing";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { readInstant } from "../../platform/clock/clock";
@@ -19,6 +19,8 @@ import { WindWatch } from "./windWatch";
 const AUTO_RESUME_TIMEOUT_MS = 30 * MINUTE_MS;
 /** Fixes kept while not recording, so that a trip can start at a gun that is noticed late. */
 const MAX_IDLE_FIX_COUNT = 600;
+/** A smaller difference is delivery delay, and the receiver's own time is then the more accurate. */
+const MIN_FIX_OFFSET_MS = 2 * SECOND_MS;
 
 export interface RecorderState {
   /** False until the stored recording, if any, has been read. */
@@ -57,6 +59,8 @@ export class Recorder {
   private readonly enqueue = createQueue();
   /** Fixes that have arrived and are not in the database. */
   private pendingFixes: Fix[] = [];
+  /** The trip's start on the receiver's clock. A late batch can hold fixes from before it. */
+  private earliestFixT = -Infinity;
 
   constructor(
     private readonly services: Services,
@@ -79,10 +83,12 @@ export class Recorder {
     return recording?.stoppedAt === null ? recording.tripId : null;
   }
 
-  /** The time with which a fix taken now would be stored. Null until a few fixes have arrived. */
-  getCurrentFixT(): number | null {
+  /** Returns what to add to a stored fix's time to put it on the clock that reads `now`. Null until a few fixes have arrived. */
+  measureFixOffsetMs(now: number): number | null {
     const fixT = this.receiverClock.getFixT(this.services.clock.getUptimeMs());
-    return fixT === null ? null : fixT + (this.state.getState().recording?.fixShiftMs ?? 0);
+    if (fixT === null) return null;
+    const offsetMs = Math.round(now - fixT - (this.state.getState().recording?.fixShiftMs ?? 0));
+    return Math.abs(offsetMs) < MIN_FIX_OFFSET_MS ? 0 : offsetMs;
   }
 
   /** Restores a stored recording, or retries a failed write. Otherwise it does nothing. */
@@ -108,7 +114,9 @@ export class Recorder {
       if (current) return this.continueRecording(current);
       const tripId = this.services.newId();
       const recording = { tripId, startedAt: startT, aliveAt: startT, stoppedAt: null, fixShiftMs: 0 };
-      this.pendingFixes = this.pendingFixes.filter(({ t }) => t >= startT);
+      const fixOffsetMs = this.measureFixOffsetMs(this.services.clock.now());
+      this.earliestFixT = fixOffsetMs === null ? -Infinity : startT - fixOffsetMs;
+      this.pendingFixes = this.pendingFixes.filter(({ t }) => t >= startT - (fixOffsetMs ?? 0));
       await this.activateRecording(recording);
       await this.storeRecording(recording);
     });
@@ -161,7 +169,9 @@ export class Recorder {
         return;
       }
       const fixShiftMs = recording.fixShiftMs - fixTimeStepMs;
-      const tripFixes = fixes.filter(({ t }) => t <= (recording.stoppedAt ?? Infinity));
+      const tripFixes = fixes.filter(
+        ({ t }) => t + fixShiftMs >= this.earliestFixT && t <= (recording.stoppedAt ?? Infinity),
+      );
       this.pendingFixes = this.pendingFixes.concat(
         tripFixes.map((fix) => ({ ...fix, t: fix.t + fixShiftMs })),
       );

@@ -54,8 +54,9 @@ export class CountdownController implements RecorderObserver {
   async onRestore(): Promise<void> {
     const saved = await this.slot.readValue();
     if (saved) {
-      this.state.setState({ countdown: saved });
       await this.context.recorder.gps.setDemand("countdown", startsRecording(saved));
+      // No await may separate these two: a tick in between would end the countdown.
+      this.state.setState({ countdown: saved });
       this.runEngine((now) => this.engine.restoreCountdown(saved, now));
     }
     this.pingWatch();
@@ -135,8 +136,8 @@ export class CountdownController implements RecorderObserver {
 
   private updateResources(): Promise<void> {
     const { services, announcer, recorder } = this.context;
+    const { countdown } = this.state.getState();
     return this.enqueueUpdate(async () => {
-      const { countdown } = this.state.getState();
       await this.slot.writeValue(countdown);
       await recorder.gps.setDemand("countdown", startsRecording(countdown));
       await announcer.setDemand("countdown", countdown !== null);

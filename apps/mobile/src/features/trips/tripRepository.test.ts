@@ -4,7 +4,7 @@ import { gpx, pickedFile, trk } from "../../../../../test/support/gpxText";
 import { NOON, ONE_TACK, sail, windFrom } from "../../../../../test/support/sailing";
 import { TestPhone } from "../../../../../test/support/testPhone";
 import { Cancelled } from "../../platform/pace";
-import { startMaintenance } from "../../shell/runtime";
+import { startMaintenance } from "../../shell/maintenance";
 import { exportGpx } from "./exportGpx";
 import { importGpx } from "./importGpx";
 

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { getRacePhase, type RaceRoom, type User } from "@tackwake/contracts";
 import { SECOND_MS } from "@tackwake/sailing";
 import { type ReactElement, useState } from "react";
-import type { ConnectionState, RoomConnection } from "../../../api/roomConnection";
+import type { ConnectionState } from "../../../api/roomConnection";
 import { useRoom, useServerT } from "../../../api/useRoom";
 import { BottomModal } from "../../../design-system/BottomModal";
 import { RoundButton } from "../../../design-system/Button";
@@ -18,6 +18,7 @@ import { RoomPlaceholder } from "../../live/RoomPlaceholder";
 import { SignInGate } from "../../profile/SignInGate";
 import { BoatList } from "../BoatList";
 import { BoatModal } from "../BoatModal";
+import type { FleetTracks } from "../fleet/boatPose";
 import { FleetChart, type FleetChartProps } from "../fleet/FleetChart";
 import { useRaceSession } from "../useRaceSession";
 import { getFleetRows } from "./fleetRows";
@@ -42,17 +43,16 @@ interface LiveRaceProps {
   ticket: string;
   user: User;
   room: RaceRoom;
-  connection: RoomConnection;
+  tracks: FleetTracks;
   connectionStatus: ConnectionState["status"];
 }
 
-function LiveRace({ ticket, user, room, connection, connectionStatus }: LiveRaceProps): ReactElement {
+function LiveRace({ ticket, user, room, tracks, connectionStatus }: LiveRaceProps): ReactElement {
   const { race, course, entries } = room;
   const units = useUnits();
   const serverT = useServerT(SECOND_MS);
   const { participation } = useWhileSeen(useRaceSession().state);
   const boat = participation?.boat?.raceId === race.id ? participation.boat : null;
-  const tracks = useFleetTracks(connection, boat);
   const isHost = race.hostId === user.id;
   const view: RaceView = {
     ticket,
@@ -127,6 +127,8 @@ function LiveRace({ ticket, user, room, connection, connectionStatus }: LiveRace
 
 function ConnectedRace({ ticket, user }: { ticket: string; user: User }): ReactElement {
   const { status, room, connection } = useRoom(ticket);
+  // Collected here, because the snapshot's positions can arrive before the race has rendered.
+  const tracks = useFleetTracks(connection);
   if (room?.kind === "race" && status !== "notFound") {
     return (
       <LiveRace
@@ -134,7 +136,7 @@ function ConnectedRace({ ticket, user }: { ticket: string; user: User }): ReactE
         ticket={ticket}
         user={user}
         room={room}
-        connection={connection}
+        tracks={tracks}
         connectionStatus={status}
       />
     );

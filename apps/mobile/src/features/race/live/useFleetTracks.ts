@@ -4,11 +4,12 @@ import type { RoomConnection } from "../../../api/roomConnection";
 import { useRecorder } from "../../record/useRecorder";
 import type { FleetTracks } from "../fleet/boatPose";
 import { addLivePositions } from "../fleet/liveFleet";
-import type { OwnBoat } from "../participation";
+import { useRaceSession } from "../useRaceSession";
 
 /** Collects the fleet's recent positions. The map is mutated without a render; its readers redraw on their own clock. */
-export function useFleetTracks(connection: RoomConnection, ownBoat: OwnBoat | null): FleetTracks {
+export function useFleetTracks(connection: RoomConnection): FleetTracks {
   const { live } = useRecorder();
+  const raceSession = useRaceSession();
   const [tracks] = useState(() => new Map<number, Position[]>());
   useEffect(
     () => connection.addEventListener((events) => addLivePositions(tracks, events)),
@@ -16,12 +17,16 @@ export function useFleetTracks(connection: RoomConnection, ownBoat: OwnBoat | nu
   );
 
   // The own boat comes straight from the recorder, so that she keeps moving out of coverage.
-  useEffect(() => {
-    if (!ownBoat?.isEntered || ownBoat.fixOffsetMs === null) return;
-    const { trackId, fixOffsetMs } = ownBoat;
-    return live.state.subscribe(({ boat }) => {
-      if (boat) addLivePositions(tracks, [{ type: "position", trackId, ...toPosition(boat, fixOffsetMs) }]);
-    });
-  }, [live, tracks, ownBoat]);
+  useEffect(
+    () =>
+      live.state.subscribe(({ boat: point }) => {
+        const boat = raceSession.state.getState().participation?.boat;
+        if (!point || !boat?.isEntered || boat.fixOffsetMs === null) return;
+        addLivePositions(tracks, [
+          { type: "position", trackId: boat.trackId, ...toPosition(point, boat.fixOffsetMs) },
+        ]);
+      }),
+    [live, tracks, raceSession],
+  );
   return tracks;
 }

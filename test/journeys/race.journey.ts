@@ -1,0 +1,113 @@
+import { expect, test } from "./fixtures";
+
+async function startSequence(host) {
+  await host.tapControl("Start sequence");
+  await host.tapControl("Start now");
+  await host.expectText(/Gun at \d/);
+}
+
+/** Skips the clock a minute at a time until `phone` shows `text`. */
+async function skipUntil(phone, text) {
+  await expect(async () => {
+    await phone.clickPanel("+1 min");
+    await phone.expectText(text, { timeout: 1500 });
+  }).toPass({ intervals: [0], timeout: 180_000 });
+}
+
+async function readBoatRows(phone, ownName) {
+  const rows = await phone.getControl("Boats", "group").getByRole("button").all();
+  const labels = await Promise.all(rows.map((row) => row.getAttribute("aria-label")));
+  return labels.map((label) => label.replace("You", ownName)).sort();
+}
+
+test("live race: a host, a sailor and a spectator go through a recall to the same results, the replay and a second race", async ({
+  newPhone,
+}) => {
+  test.setTimeout(600_000);
+  const host = await newPhone();
+  await host.clickPanel("Anna", "Publish sample courses");
+  await host.openTab("Courses");
+  await host.tapControl("Community", "radio");
+  await host.getText("Wednesday Triangle").click();
+  await host.tapControl("Host Live Race");
+  const code = await host.readInvitationCode();
+  await host.expectAccessible();
+  const link = await host.readInvitationLink();
+  await host.tapControl("Close");
+  await host.tapControl("Join the race");
+
+  const sailor = await newPhone();
+  await sailor.clickPanel("Ben", "Clock 90 s fast");
+  await sailor.enterLiveCode(code);
+  await sailor.expectText("Anna runs this race");
+  await sailor.tapControl("Join the race");
+  const spectator = await newPhone({ url: link });
+  await spectator.expectText("Sign in to join or watch this race.");
+  await spectator.clickPanel("Clara");
+  await expect(spectator.getText("GPS ready")).toHaveCount(2);
+
+  await test.step("a general recall reaches a locked phone", async () => {
+    await sailor.clickPanel("Locked");
+    await startSequence(host);
+    await expect(sailor.getPanelSection("Spoken")).toContainText("Minuten");
+    await skipUntil(host, /Racing \d/);
+    await host.chooseFromMenu("General recall");
+    await host.tapControl("General recall");
+    await expect(sailor.getPanelSection("Spoken")).toContainText("Allgemeiner Rückruf");
+    await spectator.expectText("General recall");
+    await sailor.clickPanel("Locked");
+  });
+
+  await test.step("a reload returns to the race", async () => {
+    await host.clickPanel("+10 min");
+    await startSequence(host);
+    await sailor.page.reload();
+    await expect(sailor.getFigure("To line")).toBeVisible();
+  });
+
+  await test.step("all three see the same results", async () => {
+    await skipUntil(host, "Mark 1 · Leave to port");
+    await host.expectAccessible();
+    await skipUntil(host, "Race over");
+    const expectedRows = [
+      expect.stringMatching(/^1, (Anna|Ben), \d+:\d\d$/),
+      expect.stringMatching(/^2, (Anna|Ben), \d+:\d\d, \+/),
+    ];
+    await expect.poll(() => readBoatRows(host, "Anna")).toEqual(expectedRows);
+    const results = await readBoatRows(host, "Anna");
+    await expect.poll(() => readBoatRows(sailor, "Ben")).toEqual(results);
+    await expect.poll(() => readBoatRows(spectator, "Clara")).toEqual(results);
+  });
+
+  await test.step("the replay works offline", async () => {
+    await sailor.tapControl("Replay");
+    await expect(sailor.getControl("Play")).toBeVisible();
+    await sailor.tapControl("Back");
+    await sailor.clickPanel("Airplane mode");
+    await sailor.tapControl("Replay");
+    await sailor.dragWithin(sailor.getControl("Replay position", "slider"), [0.1, 0.5], [0.5, 0.5]);
+    await expect(sailor.getFigure("Race time")).toHaveAccessibleName(/: [2-6]:\d\d/);
+    await expect(sailor.getControl("Map of the race", "region")).toContainText("You");
+    await sailor.expectAccessible();
+    await sailor.tapControl("Back");
+    await sailor.clickPanel("Airplane mode", "Locked");
+  });
+
+  await test.step("the second race takes the locked phone along", async () => {
+    await host.tapControl("Race again");
+    await spectator.expectText(/Race 2 · .* · 2 boats/);
+    await startSequence(host);
+    await skipUntil(host, "Race over");
+    await expect
+      .poll(() => readBoatRows(spectator, "Clara"))
+      .toContainEqual(expect.stringMatching(/^[12], Ben, \d+:\d\d/));
+  });
+});
+
+test("one click in the panel starts a race of a dozen boats to join", async ({ phone }) => {
+  await phone.clickPanel("Anna", "Start a race to join");
+  await phone.enterLiveCode(/\d{6}/.exec(await phone.getPanelSection("Other sailors").innerText())[0]);
+  await phone.tapControl("Join the race");
+  await phone.expectText("13 boats");
+  await expect(phone.getFigure("To the start")).toBeVisible();
+});
