@@ -72,6 +72,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: ["apps/mobile/src/platform/clock/*"], rules: { "no-restricted-properties": "off" } },
   {
     files: ["apps/mobile/**/*.js", "**/*.cjs"],
     languageOptions: { sourceType: "commonjs", globals: { __dirname: "readonly", process: "readonly" } },

@@ -6,12 +6,27 @@ async function startSequence(host) {
   await host.expectText(/Gun at \d/);
 }
 
-/** Skips the clock a minute at a time until `phone` shows `text`. */
-async function skipUntil(phone, text) {
-  await expect(async () => {
-    await phone.clickPanel("+1 min");
-    await phone.expectText(text, { timeout: 1500 });
-  }).toPass({ intervals: [0], timeout: 180_000 });
+const LAGGING_BOATS_QUERY = `
+  SELECT track_id FROM race_entries AS entry JOIN races ON races.id = race_id
+  WHERE state <> 'finished' AND finish_t IS NULL
+    AND NOT EXISTS (SELECT FROM positions WHERE track_id = entry.track_id AND t > $1)`;
+
+/** Returns a function that skips the clock a minute at a time, as fast as the boats keep up, until `host` shows a text. */
+function createClockSkipper(host, database) {
+  let skippedMs = 0;
+  return async function skipUntil(text) {
+    while ((await host.getText(text).count()) === 0) {
+      expect(skippedMs, `time skipped while waiting for ${text}`).toBeLessThan(3_600_000);
+      await host.clickPanel("+1 min");
+      skippedMs += 60_000;
+      const targetT = Date.now() + skippedMs - 5000;
+      await expect
+        .poll(() => database.query(LAGGING_BOATS_QUERY, [targetT]), { timeout: 60_000 })
+        .toEqual([]);
+      const racingBoats = await database.query("SELECT FROM race_entries WHERE finish_t IS NULL");
+      if (racingBoats.length === 0) await host.expectText(text);
+    }
+  };
 }
 
 async function readBoatRows(phone, ownName) {
@@ -22,9 +37,11 @@ async function readBoatRows(phone, ownName) {
 
 test("live race: a host, a sailor and a spectator go through a recall to the same results, the replay and a second race", async ({
   newPhone,
+  database,
 }) => {
   test.setTimeout(600_000);
   const host = await newPhone();
+  const skipUntil = createClockSkipper(host, database);
   await host.clickPanel("Anna", "Publish sample courses");
   await host.openTab("Courses");
   await host.tapControl("Community", "radio");
@@ -50,7 +67,7 @@ test("live race: a host, a sailor and a spectator go through a recall to the sam
     await sailor.clickPanel("Locked");
     await startSequence(host);
     await expect(sailor.getPanelSection("Spoken")).toContainText("Minuten");
-    await skipUntil(host, /Racing \d/);
+    await skipUntil(/Racing \d/);
     await host.chooseFromMenu("General recall");
     await host.tapControl("General recall");
     await expect(sailor.getPanelSection("Spoken")).toContainText("Allgemeiner Rückruf");
@@ -59,16 +76,15 @@ test("live race: a host, a sailor and a spectator go through a recall to the sam
   });
 
   await test.step("a reload returns to the race", async () => {
-    await host.clickPanel("+10 min");
     await startSequence(host);
     await sailor.page.reload();
     await expect(sailor.getFigure("To line")).toBeVisible();
   });
 
   await test.step("all three see the same results", async () => {
-    await skipUntil(host, "Mark 1 · Leave to port");
+    await skipUntil("Mark 1 · Leave to port");
     await host.expectAccessible();
-    await skipUntil(host, "Race over");
+    await skipUntil("Race over");
     const expectedRows = [
       expect.stringMatching(/^1, (Anna|Ben), \d+:\d\d$/),
       expect.stringMatching(/^2, (Anna|Ben), \d+:\d\d, \+/),
@@ -97,7 +113,7 @@ test("live race: a host, a sailor and a spectator go through a recall to the sam
     await host.tapControl("Race again");
     await spectator.expectText(/Race 2 · .* · 2 boats/);
     await startSequence(host);
-    await skipUntil(host, "Race over");
+    await skipUntil("Race over");
     await expect
       .poll(() => readBoatRows(spectator, "Clara"))
       .toContainEqual(expect.stringMatching(/^[12], Ben, \d+:\d\d/));

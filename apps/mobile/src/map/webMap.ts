@@ -57,7 +57,7 @@ export class WebMap {
     map.on("click", ({ lngLat }) => events.onTap({ lat: lngLat.lat, lon: lngLat.wrap().lng }));
     // A tile that fails leaves the chart background, which needs no report.
     map.on("error", (event) => "tile" in event || console.error(event.error));
-    map.once("style.load", () => void this.loadSprites());
+    void map.once("style.load", () => void this.loadSprites());
   }
 
   draw(ground: StyleSpecification, overlays: readonly Overlay[]): void {

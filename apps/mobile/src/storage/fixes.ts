@@ -1,23 +1,31 @@
-import type { Fix } from "@tackwake/sailing";
+import type { Fix, Timed } from "@tackwake/sailing";
 import type { Sql } from "../platform/sqlite/sql";
 import type { Database } from "./database";
-import { trackPoints } from "./tripSeries";
+import { recordedPoints, trackPoints } from "./tripSeries";
 
 const FIXES_PER_PAGE = 4000;
 
 /** Numbers the fixes in order of arrival, and returns those that were new. */
 export async function appendFixes(sql: Sql, tripId: string, fixes: readonly Fix[]): Promise<Fix[]> {
-  const added: Fix[] = [];
+  if (fixes.length === 0) return [];
+  const earliestT = fixes.reduce((earliest, { t }) => Math.min(earliest, t), Infinity);
+  const stored = await sql.getAllAsync<Timed>("SELECT t FROM trackPoints WHERE tripId = ? AND t >= ?", [
+    tripId,
+    earliestT,
+  ]);
+  const knownTimes = new Set(stored.map(({ t }) => t));
+  const newFixes: Fix[] = [];
   for (const fix of fixes) {
-    const { changes } = await sql.runAsync(
-      `INSERT OR IGNORE INTO trackPoints (tripId, t, lat, lon, speedKn, cogDeg, accuracyM, seq)
-       VALUES (?1, ?, ?, ?, ?, ?, ?,
-         1 + coalesce((SELECT max(seq) FROM trackPoints WHERE tripId = ?1 AND seq IS NOT NULL), 0))`,
-      [tripId, fix.t, fix.lat, fix.lon, fix.speedKn, fix.cogDeg, fix.accuracyM],
-    );
-    if (changes > 0) added.push(fix);
+    if (!knownTimes.has(fix.t)) newFixes.push(fix);
+    knownTimes.add(fix.t);
   }
-  return added;
+  const lastSeq = await findLastSeq(sql, tripId);
+  await recordedPoints.add(
+    sql,
+    tripId,
+    newFixes.map((fix, index) => ({ ...fix, seq: lastSeq + index + 1 })),
+  );
+  return newFixes;
 }
 
 /** In time order. Reads by pages, so that the screen and the recorder get their turns. */

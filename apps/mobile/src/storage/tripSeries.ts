@@ -44,14 +44,11 @@ class TripSeries<Row extends Timed & Record<keyof Row, SqlValue>> {
   }
 }
 
-export const trackPoints = new TripSeries<Fix>("trackPoints", [
-  "t",
-  "lat",
-  "lon",
-  "speedKn",
-  "cogDeg",
-  "accuracyM",
-]);
+const FIX_COLUMNS = ["t", "lat", "lon", "speedKn", "cogDeg", "accuracyM"] as const;
+
+export const trackPoints = new TripSeries<Fix>("trackPoints", FIX_COLUMNS);
+/** The same table, with the sequence number that only the phone's own recordings have. */
+export const recordedPoints = new TripSeries<Fix & { seq: number }>("trackPoints", [...FIX_COLUMNS, "seq"]);
 
 export const windSamples = new TripSeries<WindSample>("windSamples", [
   "t",

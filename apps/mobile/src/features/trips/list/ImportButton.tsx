@@ -7,7 +7,7 @@ import { Column } from "../../../design-system/Stack";
 import { space } from "../../../design-system/tokens";
 import { type Message, messages } from "../../../messages/catalogue";
 import { getErrorMessage } from "../../../messages/errors";
-import { tell } from "../../../messages/tell";
+import { tell, tellFailure } from "../../../messages/tell";
 import type { PickedFile } from "../../../platform/files/fileService";
 import { Cancelled } from "../../../platform/pace";
 import { useServices } from "../../../platform/useServices";
@@ -27,11 +27,10 @@ export function ImportButton({ openedFile }: { openedFile?: OpenedFile }): React
   // It stays until dismissed, because the sailor may need the cause to mend the file.
   const [refusal, setRefusal] = useState<Message | null>(null);
 
-  async function importFile(pendingFile: Promise<PickedFile | null>): Promise<void> {
+  async function importFile(file: PickedFile | null): Promise<void> {
+    if (!file) return;
+    setRefusal(null);
     try {
-      const file = await pendingFile;
-      if (!file) return;
-      setRefusal(null);
       const { tripIds, added, skippedPoints } = await watch((watching) =>
         importGpx(services, tripRepository, file, watching),
       );
@@ -44,7 +43,7 @@ export function ImportButton({ openedFile }: { openedFile?: OpenedFile }): React
   }
 
   const importOpenedFile = useEffectEvent(
-    ({ uri }: OpenedFile) => void importFile(services.files.openUri(uri)),
+    ({ uri }: OpenedFile) => void services.files.openUri(uri).then(importFile, tellFailure),
   );
   useEffect(() => {
     if (openedFile) importOpenedFile(openedFile);
@@ -59,7 +58,7 @@ export function ImportButton({ openedFile }: { openedFile?: OpenedFile }): React
         <Button
           icon="download-outline"
           label="Import GPX"
-          onPress={() => importFile(services.files.pick())}
+          onPress={() => services.files.pick().then(importFile)}
         />
       )}
     </Column>
