@@ -199,6 +199,17 @@ describe.each(STORAGE_KINDS)("on %s storage", (storageKind) => {
       expect(await readLeaderboard(anna, race.course)).toEqual(["1 Anna 170"]);
     });
 
+    test("includes a last finisher whose receiver is ahead of the server", async () => {
+      const { server, race, anna } = await setUp(["Anna"]);
+      const gunT = await race.fireGun();
+      await waitUntil(() => expect(anna.getRaceRoom().race.gunT).toBe(gunT));
+      server.clock.t += 169_500;
+      await anna.sendFixes(createRaceLap(gunT).slice(0, 177));
+      await server.advanceClock(0);
+      await server.advanceClock(2000);
+      expect(await readLeaderboard(anna, race.course)).toEqual(["1 Anna 170"]);
+    });
+
     test("comes 30 minutes after the first finisher", async () => {
       const { server, race } = await setUpFirstFinish();
       await server.advanceClock(HOUR_MS);

@@ -185,3 +185,50 @@ test("a phone that has missed its disqualification does not post that time", asy
   await phone.app.uploads.flushUploads();
   expect(await readLeaderboard(race.host, race.course)).toEqual([]);
 });
+
+test("a late track counts although it is shorter than what was streamed before the dead spot", async () => {
+  const { server, phone, startSequence, readOwnEntry } = await setUp();
+  const gunT = await startSequence();
+  const lap = createRaceLap(gunT);
+  const preStart = followPath(
+    [
+      [-271, -20],
+      [20, -20],
+    ],
+    { t: gunT - 295_000, speedMps: 1 },
+  );
+  await phone.deliverFixes([...preStart.slice(0, 290), ...lap.slice(0, 20)], 50);
+  await waitUntil(async () => expect(await readOwnEntry()).toMatchObject({ status: "started" }));
+  phone.setOffline(true);
+  await phone.deliverFixes(lap.slice(20), 50);
+  await phone.stopAndSave();
+  await server.advanceClock(24 * HOUR_MS);
+  phone.setOffline(false);
+  await phone.app.uploads.flushUploads();
+  expect(await readOwnEntry()).toMatchObject({ status: "finished", reason: null });
+});
+
+test("a queued retirement does not end a later entry", async () => {
+  const { race, phone, startSequence, readOwnEntry } = await setUp({ otherSailors: ["Ben"] });
+  phone.now = (await startSequence()) + 60_000;
+  const { sendRequest } = phone.backend;
+  phone.backend.sendRequest = (request, token) =>
+    request.method === "PATCH" ? Promise.reject(new Error("Timed out")) : sendRequest(request, token);
+  await phone.app.raceSession.retireBoat();
+  await phone.app.raceSession.joinRace(race.ticket, await race.readRoom());
+  phone.backend.sendRequest = sendRequest;
+  await phone.app.uploads.flushUploads();
+  expect((await readOwnEntry()).reason).toBeNull();
+});
+
+test("a start from before joining does not count on the phone, as it does not on the server", async () => {
+  const server = await startTestServer();
+  const race = await openRace(server);
+  const lap = createRaceLap(await race.fireGun());
+  const phone = await createConnectedPhone(server, "Anna");
+  await phone.app.recorder.startRecording();
+  await phone.deliverFixes(lap.slice(0, 20));
+  await phone.app.raceSession.joinRace(race.ticket, await race.readRoom());
+  await phone.deliverFixes(lap.slice(20, 30));
+  expect(phone.app.raceSession.ownProgress.state.getState().progress.startT).toBeNull();
+});

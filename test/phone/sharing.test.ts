@@ -81,3 +81,32 @@ test("the sailor is told when positions stop getting through", async () => {
   phone.now += 30_000;
   expect(phone.app.shareSession.isDelivering()).toBe(false);
 });
+
+test("a Stop while offline delivers the rest of the track", async () => {
+  const { phone, ticket, deliverFixes, expectStoredFixes } = await setUp();
+  phone.setOffline(true);
+  await deliverFixes(20, 50);
+  await phone.app.recorder.stopRecording();
+  phone.setOffline(false);
+  await expectStoredFixes(ticket, 50);
+});
+
+test.each([false, true])("Keep recording resumes the same share (offline: %s)", async (isOffline) => {
+  const { phone, ticket, deliverFixes, expectStoredFixes } = await setUp();
+  phone.setOffline(isOffline);
+  await phone.app.recorder.stopRecording();
+  await phone.app.recorder.resumeRecording();
+  await waitUntil(() => expect(phone.app.shareSession.state.getState().share?.ticket).toBe(ticket));
+  phone.setOffline(false);
+  await deliverFixes(20, 40);
+  await expectStoredFixes(ticket, 40);
+});
+
+test("a sign-out while offline still ends the share once there is a connection", async () => {
+  const { phone, guest, ticket } = await setUp();
+  await guest.watchRoom(ticket);
+  phone.setOffline(true);
+  await phone.app.accountActions.signOut();
+  phone.setOffline(false);
+  await waitUntil(() => expect(guest.getEvents("ended")).toHaveLength(1));
+});

@@ -40,7 +40,8 @@ describe("the upload queue", () => {
     phone.setOffline(true);
     const course = await queueCourse("Offline");
     await sailLap(course, 4);
-    await phone.app.accountActions.signOut();
+    phone.app.account.discardRejectedToken(phone.app.account.getToken());
+    await phone.flushPendingWork();
     phone.launchApp();
     phone.setOffline(false);
     await signInPhone(phone, server, "Anna");
@@ -184,6 +185,6 @@ test("a sign-out while offline revokes the token later", async () => {
   phone.setOffline(true);
   await phone.app.accountActions.signOut();
   phone.setOffline(false);
-  await phone.app.account.revokeTokens();
+  await phone.app.accountActions.completeSignOuts();
   await expect(client.callEndpoint("getAccount", {})).rejects.toMatchObject({ code: "unauthorized" });
 });

@@ -72,7 +72,7 @@ export class CannedBackend {
       getCourse: COURSE,
       getLeaderboard: { rows: [row], ownRow: row, hasNextPage: false },
       lookUpCode: { kind: this.room.kind, ticket: TICKET },
-      joinRace: { trackId: 1, room: this.room },
+      joinRace: { trackId: 1, trackedFromT: NOON, room: this.room },
       getRace: this.room,
       startShare: { code: "482913", ticket: TICKET, trackId: 1 },
       listPositions: { positions: POSITIONS, next: null },

@@ -138,7 +138,7 @@ export const endpoints = {
     method: "PUT",
     path: "/api/races/:id/entry",
     input: byId.extend({ ticket: secretSchema, tripId: idSchema, afterSeq: sequenceNumberSchema }),
-    output: z.object({ trackId: z.int32(), room: raceRoomSchema }),
+    output: z.object({ trackId: z.int32(), trackedFromT: timestampSchema, room: raceRoomSchema }),
   },
   completeEntry: {
     method: "PATCH",
@@ -158,7 +158,14 @@ export const endpoints = {
   endShare: {
     method: "PATCH",
     path: "/api/shares/:id",
-    input: byId.extend({ endReason: z.enum(["tripStopped", "sharingStopped"]), endedAt: timestampSchema }),
+    bodyLimitBytes: TRACK_BODY_LIMIT_BYTES,
+    timeoutMs: TRACK_TIMEOUT_MS,
+    input: byId.extend({
+      endReason: z.enum(["tripStopped", "sharingStopped"]),
+      endedAt: timestampSchema,
+      /** The positions that the socket had not delivered when the trip stopped. */
+      track: uploadedTrack.default([]),
+    }),
     output: empty,
   },
 

@@ -8,8 +8,8 @@ const STORAGE_KEY = "account";
 
 interface StoredAccount {
   session: Session | null;
-  /** Tokens of sessions that were signed out while offline. */
-  unrevokedTokens: string[];
+  /** Signed out, but not yet revoked on the server. */
+  endedSessions: { token: string; userId: string }[];
 }
 
 /** The signed-in user and the bearer token, kept in secure storage. */
@@ -17,7 +17,7 @@ export class Account {
   readonly state = createStore<StoredAccount & { isLoaded: boolean }>(() => ({
     isLoaded: false,
     session: null,
-    unrevokedTokens: [],
+    endedSessions: [],
   }));
   private readonly enqueue = createQueue();
 
@@ -66,23 +66,29 @@ export class Account {
     if (token && token === this.getToken()) await this.setSession({ token, user });
   }
 
+  /** Takes effect on the phone at once. `revokeTokens` then tells the server. */
   async signOut(): Promise<void> {
-    const { session, unrevokedTokens } = this.state.getState();
-    if (!session) return;
-    await this.saveState({ session: null, unrevokedTokens: [...unrevokedTokens, session.token] });
-    await this.revokeTokens();
+    const { session, endedSessions } = this.state.getState();
+    if (session)
+      await this.saveState({
+        session: null,
+        endedSessions: [...endedSessions, { token: session.token, userId: session.user.id }],
+      });
   }
 
-  /** Tokens that cannot be revoked now are kept for the next call. */
-  async revokeTokens(): Promise<void> {
-    for (const token of this.state.getState().unrevokedTokens) {
+  /** Runs `sendLastRequests` for each ended session, then revokes its token. A failure keeps it for the next call. */
+  async revokeTokens(sendLastRequests: (userId: string, client: ApiClient) => Promise<void>): Promise<void> {
+    for (const { token, userId } of this.state.getState().endedSessions) {
+      const client = new ApiClient(this.services.backend, token);
       try {
-        await new ApiClient(this.services.backend, token).callEndpoint("deleteSession", {});
+        await sendLastRequests(userId, client);
+        await client.callEndpoint("deleteSession", {});
       } catch (error) {
         if (!hasErrorCode(error, "unauthorized")) return;
       }
-      const unrevokedTokens = this.state.getState().unrevokedTokens.filter((other) => other !== token);
-      await this.saveState({ unrevokedTokens });
+      await this.saveState({
+        endedSessions: this.state.getState().endedSessions.filter((other) => other.token !== token),
+      });
     }
   }
 
@@ -98,8 +104,8 @@ export class Account {
 
   private async saveState(changes: Partial<StoredAccount>): Promise<void> {
     this.state.setState({ ...changes, isLoaded: true });
-    const { session, unrevokedTokens } = this.state.getState();
-    const json = JSON.stringify({ session, unrevokedTokens });
+    const { session, endedSessions } = this.state.getState();
+    const json = JSON.stringify({ session, endedSessions });
     await this.enqueue(async () => this.services.secrets.setItem(STORAGE_KEY, json));
   }
 }

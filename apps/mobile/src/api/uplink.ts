@@ -14,15 +14,26 @@ export interface PositionSource {
   readPositions(afterSeq: number, lastSeq: number): Promise<Position[]>;
 }
 
+interface Exchange {
+  /** True once this socket has brought an acknowledgement. */
+  isSynced: boolean;
+  isBusy: boolean;
+  previewSeq: number;
+  /** The last sequence number and position time of the message in flight. */
+  sentSeq: number;
+  sentT: number | null;
+}
+
 /** Sends a track over a room's socket, one unacknowledged message at a time. */
 export class Uplink {
   /** The server's last acknowledgement, on any socket. */
   ackedSeq: number | null = null;
   /** The time of the newest position that the server has acknowledged. */
   lastDeliveredT: number | null = null;
+  /** The server has every position up to this time. */
+  completeUntilT: number | null = null;
   /** The state of the exchange on the current socket. Null while disconnected. */
-  private exchange: { isSynced: boolean; isBusy: boolean; previewSeq: number; sentT: number | null } | null =
-    null;
+  private exchange: Exchange | null = null;
   private hasNewFixes = false;
   private readonly removeListeners: (() => void)[];
 
@@ -52,14 +63,15 @@ export class Uplink {
       this.exchange = null;
       return;
     }
-    this.exchange ??= { isSynced: false, isBusy: false, previewSeq: 0, sentT: null };
+    this.exchange ??= { isSynced: false, isBusy: false, previewSeq: 0, sentSeq: 0, sentT: null };
     void this.sendNextMessage();
   }
 
   private handleEvents(events: readonly ServerEvent[]): void {
     for (const event of events) {
       if (event.type !== "ack" || event.trackId !== this.source.trackId || !this.exchange) continue;
-      const { sentT } = this.exchange;
+      const { sentT, sentSeq } = this.exchange;
+      if (sentT !== null && event.seq >= sentSeq) this.completeUntilT = sentT;
       this.ackedSeq = event.seq;
       if (sentT !== null) this.lastDeliveredT = Math.max(sentT, this.lastDeliveredT ?? sentT);
       this.exchange.isSynced = true;
@@ -90,6 +102,7 @@ export class Uplink {
       const lastSeq = Math.min(newestSeq, afterSeq + PAGE_SIZE);
       const positions = await source.readPositions(afterSeq, lastSeq);
       if (exchange !== this.exchange) return;
+      exchange.sentSeq = lastSeq;
       exchange.sentT = positions.at(-1)?.t ?? null;
       const { trackId, tripId } = source;
       this.connection.sendMessage({ type: "position", trackId, tripId, afterSeq, lastSeq, positions });

@@ -47,7 +47,12 @@ export function TouchShield(): ReactElement | null {
   if (!isLocked) return null;
   return (
     <Portal>
-      <Pressable accessible={false} tabIndex={-1} style={styles.shield}>
+      {/* On Android, gestures pass through a view that has no background. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={[styles.shield, { backgroundColor: `${primary}01` }]}
+      >
         <Pressable
           role="button"
           delayLongPress={HOLD_MS}

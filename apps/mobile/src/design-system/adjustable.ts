@@ -13,7 +13,8 @@ export function adjustable(
   return {
     accessible: true,
     tabIndex: 0,
-    role: "slider",
+    // VoiceOver ignores role "slider".
+    accessibilityRole: "adjustable",
     "aria-label": label,
     "aria-valuetext": reading,
     "aria-valuenow": Math.round(share * 100),

@@ -8,8 +8,8 @@ import {
   Marker,
   type StyleSpecification,
 } from "@maplibre/maplibre-react-native";
-import { memo, type ReactElement, useState } from "react";
-import { WHOLE_SEA } from "./camera";
+import { memo, type ReactElement, useMemo, useState } from "react";
+import { type Camera as CameraPosition, WHOLE_SEA } from "./camera";
 import { MapLabelView } from "./MapLabelView";
 import {
   GLIDE_MS,
@@ -44,9 +44,18 @@ export function MapCanvas({
   onDrag,
   onTap,
 }: MapCanvasProps): ReactElement {
-  const [first] = useState(camera ?? WHOLE_SEA);
+  const [settledCamera, setSettledCamera] = useState(camera ?? WHOLE_SEA);
+  // After a style change Android re-adds the overlays in hash order, so a new style gets a new map.
+  const styleKey = useMemo(() => JSON.stringify(ground), [ground]);
+
+  function handleSettle(settled: CameraPosition): void {
+    setSettledCamera(settled);
+    onSettle(settled);
+  }
+
   return (
     <Map
+      key={styleKey}
       testID="map"
       mapStyle={ground as StyleSpecification}
       // A surface would not slide with the tabs, or stay under the sheet.
@@ -58,12 +67,12 @@ export function MapCanvas({
       compass={false}
       onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onDrag()}
       onRegionDidChange={({ nativeEvent: { center, zoom } }) =>
-        onSettle({ lon: center[0], lat: center[1], zoom })
+        handleSettle({ lon: center[0], lat: center[1], zoom })
       }
       onPress={({ nativeEvent: { lngLat } }) => onTap?.({ lon: lngLat[0], lat: lngLat[1] })}
     >
       <Camera
-        initialViewState={{ center: [first.lon, first.lat], zoom: first.zoom }}
+        initialViewState={{ center: [settledCamera.lon, settledCamera.lat], zoom: settledCamera.zoom }}
         {...(camera && {
           center: [camera.lon, camera.lat],
           zoom: camera.zoom,

@@ -25,6 +25,10 @@ export const messages = {
     "Tackwake needs your location to record.",
     "Your track stays on this device unless you share it.",
   ),
+  backgroundLocationReason: news(
+    "Record from your pocket",
+    "Tackwake uses your location to record a trip while the app is closed or the screen is off. Choose “Allow all the time” on the next page.",
+  ),
   locationDenied: problem("Location access is off.", "Allow location for Tackwake in Settings."),
   locationDeniedInBrowser: problem(
     "Location access is off.",

@@ -35,12 +35,12 @@ export function startMaintenance(runtime: Runtime): () => void {
     repeatTask(LOCAL_TASK_INTERVAL_MS, () => account.loadSession()),
     repeatTask(LOCAL_TASK_INTERVAL_MS, () => uploads.sendDueUploads()),
     repeatTask(LOCAL_TASK_INTERVAL_MS, () => raceSession.archive.deleteExpiredData()),
+    repeatTask(LOCAL_TASK_INTERVAL_MS, () => raceSession.archive.retryDueDownloads()),
     repeatTask(SYNC_TASK_INTERVAL_MS, () => tripRepository.updateOutdatedAnalyses()),
     repeatTask(SYNC_TASK_INTERVAL_MS, () => watchSync?.importInbox()),
     repeatTask(SYNC_TASK_INTERVAL_MS, async () => {
       await account.loadSession();
-      await account.revokeTokens();
-      await raceSession.archive.retryDownloads();
+      await runtime.accountActions.completeSignOuts();
       await raceSession.archive.refreshRecentRaces();
     }),
   ];

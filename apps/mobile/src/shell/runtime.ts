@@ -9,7 +9,6 @@ import { SoloCourse } from "../features/courses/soloCourse";
 import type { FeatureContext } from "../features/featureContext";
 import { ShareSession } from "../features/live/shareSession";
 import { type AccountActions, createAccountActions } from "../features/profile/accountActions";
-import { uploadEntryCompletion } from "../features/race/entryRequests";
 import { RaceSession } from "../features/race/raceSession";
 import { Recorder } from "../features/record/recorder";
 import { CountdownController } from "../features/timer/countdownController";
@@ -23,6 +22,7 @@ import { Announcer } from "../platform/sound/announcer";
 import { createPreferences } from "../preferences/preferences";
 import { Database } from "../storage/database";
 import { getRefusalMessage } from "../sync/refusalMessage";
+import { readTrackExcerpt } from "../sync/trackExcerpt";
 import { UploadQueue } from "../sync/uploadQueue";
 import type { Upload } from "../sync/uploads";
 
@@ -93,6 +93,7 @@ function subscribeToEvents(runtime: Runtime): void {
   function resumeNetworking(): void {
     connections.reconnectAll();
     void uploads.flushUploads();
+    void runtime.accountActions.completeSignOuts();
     void queries.invalidateQueries({ queryKey: [COURSES_KEY] });
   }
 
@@ -102,6 +103,7 @@ function subscribeToEvents(runtime: Runtime): void {
     loadSession();
     void announcer.updateSession();
     void uploads.sendDueUploads();
+    void runtime.raceSession.archive.retryDueDownloads();
   });
   uploads.state.subscribe((current, previous) => {
     const refused = current.uploads.find((upload) => upload.refusal && !previous.uploads.includes(upload));
@@ -132,10 +134,20 @@ async function sendUpload(runtime: Runtime, client: ApiClient, upload: Upload): 
       await runtime.raceSession.archive.refreshRecentRaces();
       await syncTrip(runtime, client, userId, payload);
       break;
-    case "completeEntry":
-      return uploadEntryCompletion(runtime, client, payload);
+    case "completeEntry": {
+      const { raceId, track, ...fields } = payload;
+      await client.callEndpoint("completeEntry", {
+        ...fields,
+        id: raceId,
+        track: await readTrackExcerpt(runtime.database, track),
+      });
+      return;
+    }
     case "endShare":
-      await client.callEndpoint("endShare", payload);
+      await client.callEndpoint("endShare", {
+        ...payload,
+        track: await readTrackExcerpt(runtime.database, payload.track),
+      });
       return;
   }
   // Awaited, so that a course is in the fetched list before it leaves the queue.

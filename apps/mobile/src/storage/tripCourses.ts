@@ -1,5 +1,5 @@
 import type { CourseInput } from "@tackwake/contracts";
-import { type CourseProgress, INITIAL_COURSE_PROGRESS } from "@tackwake/sailing";
+import { type CourseProgress, INITIAL_COURSE_PROGRESS, isSameGeometry } from "@tackwake/sailing";
 import type { Sql } from "../platform/sqlite/sql";
 
 /** A course that was sailed during a trip. */
@@ -57,21 +57,22 @@ export async function listTripCourses(sql: Sql, tripId: string): Promise<TripCou
   return rows.map((row) => ({ ...row, course: JSON.parse(row.course), progress: JSON.parse(row.progress) }));
 }
 
+/** The user's fastest run on exactly this geometry. A run on an earlier or edited layout has the same course id. */
 export async function findBestRun(
   sql: Sql,
   userId: string,
-  courseId: string,
+  course: CourseInput,
   now: number,
 ): Promise<BestRun | null> {
-  const [run] = await sql.getAllAsync<BestRun>(
-    `SELECT tripId, bestStartT AS startT, bestFinishT AS finishT, expiresAt
+  const runs = await sql.getAllAsync<BestRun & { course: string }>(
+    `SELECT tripId, bestStartT AS startT, bestFinishT AS finishT, expiresAt, course
      FROM tripCourses JOIN trips ON trips.id = tripId
      WHERE userId = ? AND tripCourses.courseId = ? AND bestStartT IS NOT NULL
        AND state = 'saved' AND (expiresAt IS NULL OR expiresAt > ?)
-     ORDER BY bestFinishT - bestStartT LIMIT 1`,
-    [userId, courseId, now],
+     ORDER BY bestFinishT - bestStartT`,
+    [userId, course.id, now],
   );
-  return run ?? null;
+  return runs.find((run) => isSameGeometry(JSON.parse(run.course), course)) ?? null;
 }
 
 /** True if a leaderboard time may rest on the trip with these courses. The server writes a race's times itself. */

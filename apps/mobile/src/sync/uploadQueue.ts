@@ -54,18 +54,19 @@ export class UploadQueue {
   /** Cheap when there is nothing to do, so timers and fixes can both call it. */
   async sendDueUploads(): Promise<void> {
     if (!this.backoff.isDue()) return;
-    this.activeRun ??= this.sendAllUploads()
+    this.activeRun ??= this.sendUploadsAs(this.account.getUserId() ?? "", this.account.getClient())
       .catch(() => this.backoff.recordFailure())
       .finally(() => (this.activeRun = null));
     await this.activeRun;
   }
 
-  private async sendAllUploads(): Promise<void> {
+  /** Sends the uploads of `userId`, whose token `client` holds. Rejects if one must be retried. */
+  async sendUploadsAs(userId: string, client: ApiClient): Promise<void> {
     if (!this.isLoaded) await this.enqueueWrite(() => this.loadUploads());
-    for (let upload = this.findNextUpload(); upload; upload = this.findNextUpload()) {
+    for (let upload = this.findNextUpload(userId); upload; upload = this.findNextUpload(userId)) {
       const { id } = upload;
       try {
-        await this.sendUpload(this.account.getClient(), upload);
+        await this.sendUpload(client, upload);
         await this.removeUploads((candidate) => candidate.id === id);
       } catch (error) {
         if (!isPermanentFailure(error)) throw error;
@@ -75,9 +76,8 @@ export class UploadQueue {
     }
   }
 
-  private findNextUpload(): Upload | undefined {
-    const currentUserId = this.account.getUserId();
-    return this.state.getState().uploads.find(({ userId, refusal }) => userId === currentUserId && !refusal);
+  private findNextUpload(userId: string): Upload | undefined {
+    return this.state.getState().uploads.find((upload) => upload.userId === userId && !upload.refusal);
   }
 
   private setRefusal(id: string, refusal: Upload["refusal"]): Promise<void> {

@@ -67,7 +67,7 @@ export const joinRace: Handler<"joinRace"> = async (context, request) => {
     enterBoat(stores, current, request),
   );
   const entry = data.entries.find(({ userId }) => userId === request.user.id)!;
-  return { trackId: entry.trackId, room: toRaceRoom(data) };
+  return { trackId: entry.trackId, trackedFromT: entry.trackedFromT, room: toRaceRoom(data) };
 };
 
 /** The phone's last word on an entry: a retirement, and any track that the socket could not deliver. */
@@ -84,7 +84,7 @@ export const completeEntry: Handler<"completeEntry"> = async (context, { input, 
     }
 
     const leftAt = Math.min(input.retiredAt ?? now, now);
-    if (race.endedAt === null && leftAt < (race.gunT ?? Infinity)) {
+    if (race.endedAt === null && entry.hostResult === null && leftAt < (race.gunT ?? Infinity)) {
       await stores.tracks.deleteTrack(entry.trackId);
       return stores.races.deleteEntry(entry);
     }
@@ -94,7 +94,13 @@ export const completeEntry: Handler<"completeEntry"> = async (context, { input, 
     if (entry.finishT !== null) return;
     const lateTrack = filterTrackedPositions(input.track, { ...entry, ...changes }, race, now);
     const scorer = await loadBoatScorer(stores, data, entry.trackId, lateTrack);
-    await stores.races.saveProgress(entry, scorer.getScoredProgress());
+    const progress = scorer.getScoredProgress();
+    // The stored positions may be deleted by now, so a track that reaches further is newer whatever its count.
+    if ((progress.lastFixT ?? 0) < (entry.lastFixT ?? 0)) return;
+    await stores.races.saveProgress(entry, {
+      ...progress,
+      fixCount: Math.max(progress.fixCount, entry.fixCount),
+    });
   });
   return {};
 };

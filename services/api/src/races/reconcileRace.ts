@@ -29,7 +29,9 @@ function getDeadlineT(data: RaceData, now: number): number {
   const timeLimitT = gunT + timeLimitMin * MINUTE_MS;
   const limitT = firstFinishT <= timeLimitT ? firstFinishT + finishWindowMin * MINUTE_MS : timeLimitT;
   const isFleetDone = now >= gunT && results.length > 0 && !results.some(isStillRacing);
-  return Math.min(latestT, limitT, isFleetDone ? now : Infinity);
+  // A receiver's time can be slightly ahead of the server's, and the last finish must still lie within the race.
+  const fleetDoneT = Math.max(now, ...results.map(({ finishT }) => finishT ?? now));
+  return Math.min(latestT, limitT, isFleetDone ? fleetDoneT : Infinity);
 }
 
 /** Ends the race, and scores each unfinished boat from storage in case her instance failed before it could. */

@@ -4,7 +4,7 @@ import type { ApiContext, Handler } from "../context";
 import { consumeQuota } from "../rateLimits";
 import type { StoredShare } from "../stores/roomStore";
 import type { Stores } from "../stores/stores";
-import { openRoom } from "./roomCodes";
+import { isRoomOpen, openRoom } from "./roomCodes";
 
 const SHARE_TIMEOUT_MS = 48 * HOUR_MS;
 
@@ -43,8 +43,14 @@ export const startShare: Handler<"startShare"> = ({ storage }, { input, user, no
       });
       await stores.tracks.insertTrack({ liveSessionId: input.id }, 0);
     }
-    const { code, trackId, roomId } = await getOwnShare(stores, input.id, user.id);
+    const { code, trackId, roomId, endReason } = await getOwnShare(stores, input.id, user.id);
     const room = await stores.rooms.findRoom("id", roomId);
+    // "Keep recording" after a Stop, which spray may have tapped, resumes the share for its viewers.
+    if (endReason === "tripStopped" && isRoomOpen(room!, now)) {
+      await stores.shares.updateShare(input.id, { state: "active", endedAt: null, endReason: null });
+      await stores.rooms.setClosingTime(roomId, null);
+      await stores.publishMessages([{ type: "roomChanged", roomId }]);
+    }
     return { code, trackId, ticket: room!.ticket };
   });
 
@@ -52,7 +58,13 @@ export const endShare: Handler<"endShare"> = ({ storage }, { input, user, now })
   storage.runExclusive(input.id, async (stores) => {
     const share = await getOwnShare(stores, input.id, user.id);
     const ending = { endReason: input.endReason, endedAt: clamp(input.endedAt, share.createdAt, now) };
-    if (share.state === "active") await closeShare(stores, share, ending, now);
+    if (share.state === "ended") return {};
+    const { trackId, roomId } = share;
+    const positions = input.track.filter(({ t }) => t <= ending.endedAt).sort((a, b) => a.t - b.t);
+    await stores.tracks.appendBatches([{ trackId, positions, isPreview: false, ackedSeq: 0 }]);
+    const newest = positions.slice(-1).map((position) => ({ trackId, ...position }));
+    await stores.publishMessages([{ type: "positions", roomId, positions: newest }]);
+    await closeShare(stores, share, ending, now);
     return {};
   });
 

@@ -67,16 +67,16 @@ export function LiveViewerScreen({ route }: StaticScreenProps<{ ticket: string }
     () => connection.addEventListener((events) => void track.handleEvents(events)),
     [connection, track],
   );
-  // Runs after each connect, and retries with back-off until it succeeds.
+  const session = room?.kind === "share" ? room.session : null;
+  // Runs after each connect and at the end, and retries with back-off until it succeeds.
   useQuery({
-    queryKey: ["sharedHistory", useId()],
+    queryKey: ["sharedHistory", useId(), session?.state],
     queryFn: () => track.downloadHistory(account.getClient()).then(() => true),
     enabled: status === "connected",
     retry: true,
     gcTime: 0,
   });
 
-  const session = room?.kind === "share" ? room.session : null;
   return (
     <Screen title="Live trip" subtitle={session ? `Code ${formatCode(session.code)}` : undefined}>
       {session ? (

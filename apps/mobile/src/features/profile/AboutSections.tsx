@@ -9,7 +9,7 @@ import { OPEN_METEO_SITE } from "../trips/WindLine";
 
 const DATA_FLOWS = {
   "Your trips":
-    "They stay on this device. A watch hands its trips to the phone; Wear OS may relay them through Google.",
+    "They stay on this device, and in an iPhone's own backup. A watch hands its trips to the phone; Wear OS may relay them through Google.",
   "Live sharing and races":
     "Your positions go to our server, and on to whoever holds the code. The server deletes them 10 minutes after the end. The other sailors' phones keep a race's tracks for 48 hours.",
   "Your account":

@@ -1,3 +1,4 @@
+import { createQueue } from "../../platform/queue";
 import type { CourseRepository } from "../courses/courseRepository";
 import type { SoloCourse } from "../courses/soloCourse";
 import type { FeatureContext } from "../featureContext";
@@ -6,6 +7,8 @@ import type { RaceSession } from "../race/raceSession";
 
 export interface AccountActions {
   signOut(): Promise<void>;
+  /** Sends what a signed-out user left queued, such as the end of a share, and revokes the token. */
+  completeSignOuts(): Promise<void>;
   deleteAccount(): Promise<void>;
 }
 
@@ -19,6 +22,7 @@ interface AccountFeatures extends FeatureContext {
 /** Leaving an account also ends what was running under it. The recording and the trips stay. */
 export function createAccountActions(features: AccountFeatures): AccountActions {
   const { account, uploads, courseRepository, soloCourse, raceSession, shareSession } = features;
+  const enqueueRevocation = createQueue();
 
   async function endActivities(): Promise<void> {
     await shareSession.stopSharing("sharingStopped");
@@ -26,12 +30,20 @@ export function createAccountActions(features: AccountFeatures): AccountActions 
     await soloCourse.selectCourse(null);
   }
 
+  function completeSignOuts(): Promise<void> {
+    return enqueueRevocation(() =>
+      account.revokeTokens((userId, client) => uploads.sendUploadsAs(userId, client)),
+    );
+  }
+
   return {
+    completeSignOuts,
+
     async signOut() {
       await endActivities();
-      // What cannot be sent now waits for this user's next sign-in.
       await uploads.flushUploads();
       await account.signOut();
+      await completeSignOuts();
     },
 
     async deleteAccount() {

@@ -1,8 +1,6 @@
-import { MAX_UPLOADED_POSITIONS, type RaceRoom, toPosition, TRACKING_GRACE_MS } from "@tackwake/contracts";
-import { during, isUsable, MINUTE_MS } from "@tackwake/sailing";
-import type { ApiClient } from "../../api/apiClient";
-import { findLastSeq, findLastSeqBefore, readFixes } from "../../storage/fixes";
-import type { UploadPayloads } from "../../sync/uploads";
+import { type RaceRoom, TRACKING_GRACE_MS } from "@tackwake/contracts";
+import { MINUTE_MS } from "@tackwake/sailing";
+import { findLastSeq, findLastSeqBefore } from "../../storage/fixes";
 import type { FeatureContext } from "../featureContext";
 import { findEntry, type Participation } from "./participation";
 
@@ -15,7 +13,7 @@ export async function requestEntry(
   target: Participation,
   tripId: string,
 ): Promise<Participation> {
-  const { database, account, tripRepository } = context;
+  const { database, account, tripRepository, uploads } = context;
   const { ticket, userId, boat: previousBoat } = target;
   const { id: raceId, createdAt } = target.room.race;
   const fixOffsetMs = previousBoat?.fixOffsetMs ?? null;
@@ -24,9 +22,11 @@ export async function requestEntry(
       ? findLastSeqBefore(sql, tripId, createdAt - (fixOffsetMs ?? 0))
       : findLastSeq(sql, tripId),
   );
-  const { trackId, room } = await account
+  const { trackId, trackedFromT, room } = await account
     .getClient()
     .callEndpoint("joinRace", { id: raceId, ticket, tripId, afterSeq });
+  // A retirement that is still queued would otherwise end the new entry.
+  await uploads.removeUploads(({ type, payload }) => type === "completeEntry" && payload.raceId === raceId);
   // The empty span times nothing yet. The link makes the trip's retention and deletion reach the server.
   await tripRepository.linkCourse({ tripId, userId, raceId, course: room.course, fromT: 0, toT: 0 });
   const joinedAtDecision = room.race.decisionNumber;
@@ -34,7 +34,7 @@ export async function requestEntry(
     ticket,
     userId,
     room,
-    boat: { tripId, fixOffsetMs, raceId, trackId, afterSeq, joinedAtDecision, isEntered: true },
+    boat: { tripId, fixOffsetMs, raceId, trackId, trackedFromT, afterSeq, joinedAtDecision, isEntered: true },
   };
 }
 
@@ -63,21 +63,11 @@ export async function queueEntryCompletion(
     endedAt ?? connections.serverClock.getServerT(),
   );
   const track = {
+    tripId,
     fromT: gunT === null ? createdAt : gunT - PRE_GUN_TRACK_MS,
     toT: endT + TRACKING_GRACE_MS,
     offsetMs: fixOffsetMs ?? 0,
   };
   const payload = { raceId, tripId, retiredAt, track: isScored || isDelivered ? null : track };
   await uploads.addUpload(userId, "completeEntry", payload).catch(() => undefined);
-}
-
-export async function uploadEntryCompletion(
-  { database }: FeatureContext,
-  client: ApiClient,
-  { raceId, tripId, retiredAt, track }: UploadPayloads["completeEntry"],
-): Promise<void> {
-  const fixes = track ? await readFixes(database, tripId) : [];
-  const positions = fixes.filter(isUsable).map((fix) => toPosition(fix, track?.offsetMs));
-  const excerpt = track ? during(positions, track.fromT, track.toT).slice(0, MAX_UPLOADED_POSITIONS) : [];
-  await client.callEndpoint("completeEntry", { id: raceId, tripId, retiredAt, track: excerpt });
 }

@@ -31,7 +31,7 @@ export class OwnRaceProgress {
   }
 
   private createConsumerFactory(
-    { room }: Participation,
+    { room, boat: ownBoat }: Participation,
     gunT: number,
     offsetMs: number,
   ): () => PointConsumer {
@@ -39,7 +39,10 @@ export class OwnRaceProgress {
     return () => {
       const scorer = new RaceScorer(room.course, gunT);
       return {
-        addPoint: (point) => scorer.addPoint({ ...point, t: point.t + offsetMs }),
+        addPoint(point) {
+          const t = point.t + offsetMs;
+          if (t >= ownBoat!.trackedFromT) scorer.addPoint({ ...point, t });
+        },
         publishResult: (boat) => {
           if (scorer.progress !== this.state.getState().progress)
             this.state.setState({ progress: scorer.progress });

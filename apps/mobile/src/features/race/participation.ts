@@ -9,6 +9,8 @@ export interface OwnBoat {
   /** The race that she last entered. */
   raceId: string;
   trackId: number;
+  /** The server ignores her fixes before this time and up to this sequence number. */
+  trackedFromT: number;
   afterSeq: number;
   /** The race's `decisionNumber` when she joined. Only a later decision can have removed her. */
   joinedAtDecision: number;

@@ -1,6 +1,7 @@
 import { type Position, RESULT_CORRECTION_WINDOW_MS, TRACKING_GRACE_MS } from "@tackwake/contracts";
-import { DAY_MS, isCleanFinish, MINUTE_MS, type TimeSpan } from "@tackwake/sailing";
+import { DAY_MS, isCleanFinish, MINUTE_MS, SECOND_MS, type TimeSpan } from "@tackwake/sailing";
 import { isPermanentFailure } from "../../api/apiClient";
+import { Backoff } from "../../api/backoff";
 import { downloadPositions } from "../../api/positionHistory";
 import { createQueue } from "../../platform/queue";
 import {
@@ -35,6 +36,7 @@ function getEligibleSpan({ room, userId }: ArchivedRace): TimeSpan {
 /** Keeps the results of the user's races, and the fleet's tracks for the replay. */
 export class RaceArchive {
   private readonly enqueueDownload = createQueue();
+  private readonly downloadBackoff = new Backoff(5 * SECOND_MS, 30 * SECOND_MS);
   private readonly pendingDownloads = new Map<string, ArchivedRace>();
 
   constructor(private readonly context: FeatureContext) {}
@@ -90,13 +92,20 @@ export class RaceArchive {
     }
   }
 
-  /** A download that fails for lack of a connection is repeated by `retryDownloads`. */
+  /** A download that fails for lack of a connection is repeated by `retryDueDownloads`. */
   saveFleetTracks(race: ArchivedRace): Promise<void> {
     this.pendingDownloads.set(race.room.race.id, race);
-    return this.retryDownloads();
+    return this.downloadPendingTracks();
   }
 
-  retryDownloads(): Promise<void> {
+  /** Fixes call this too, because the server deletes the tracks long before a pocketed phone is opened. */
+  async retryDueDownloads(): Promise<void> {
+    if (this.pendingDownloads.size === 0 || !this.downloadBackoff.isDue()) return;
+    this.downloadBackoff.recordFailure();
+    await this.downloadPendingTracks();
+  }
+
+  private downloadPendingTracks(): Promise<void> {
     const { account, database } = this.context;
     return this.enqueueDownload(async () => {
       for (const [raceId, race] of this.pendingDownloads) {
@@ -114,7 +123,7 @@ export class RaceArchive {
 
   /** Returns each boat's stored positions by track id. Empty once the tracks have been deleted. */
   async readFleetTracks({ tripId, room }: ArchivedRace): Promise<Map<number, Position[]>> {
-    await this.retryDownloads();
+    await this.downloadPendingTracks();
     const tracks = new Map<number, Position[]>();
     for (const { trackId } of tripId ? room.entries : []) {
       const positions = await this.context.database.read((sql) => readFleetTrack(sql, tripId!, trackId));

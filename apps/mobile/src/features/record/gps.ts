@@ -121,6 +121,8 @@ export class Gps {
 
   private chooseMode({ permission }: LocationAccess, inFront: boolean): GpsMode {
     if (permission === "unasked" || permission === "denied") return "off";
+    // A countdown runs in the background with either permission. Only recording there needs "always".
+    if (this.consumers.has("countdown")) return "background";
     if (permission === "always" && this.needsBackgroundFixes()) return "background";
     return inFront && this.consumers.size > 0 ? "screenOn" : "off";
   }

@@ -38,6 +38,7 @@ export interface RecorderObserver {
   onRestore(): Promise<void>;
   onFixesStored?(): void;
   onStop?(): Promise<void>;
+  onResume?(): void;
   /** Runs before the trip is analysed and saved. */
   onSave?(recording: Recording): Promise<void>;
 }
@@ -155,6 +156,7 @@ export class Recorder {
     this.state.setState({ interrupted: false });
     await this.storeRecording({ ...recording, stoppedAt: null });
     await this.gps.setDemand("trip", true);
+    if (recording.stoppedAt !== null) for (const observer of this.observers) observer.onResume?.();
   }
 
   /** `fixes` is in time order and not empty. */

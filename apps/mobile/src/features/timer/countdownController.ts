@@ -54,7 +54,7 @@ export class CountdownController implements RecorderObserver {
   async onRestore(): Promise<void> {
     const saved = await this.slot.readValue();
     if (saved) {
-      await this.context.recorder.gps.setDemand("countdown", startsRecording(saved));
+      await this.context.recorder.gps.setDemand("countdown", saved.isOwner);
       // No await may separate these two: a tick in between would end the countdown.
       this.state.setState({ countdown: saved });
       this.runEngine((now) => this.engine.restoreCountdown(saved, now));
@@ -139,7 +139,8 @@ export class CountdownController implements RecorderObserver {
     const { countdown } = this.state.getState();
     return this.enqueueUpdate(async () => {
       await this.slot.writeValue(countdown);
-      await recorder.gps.setDemand("countdown", startsRecording(countdown));
+      // GPS is also what keeps Android from suspending the app, so a host who does not sail needs it too.
+      await recorder.gps.setDemand("countdown", countdown?.isOwner ?? false);
       await announcer.setDemand("countdown", countdown !== null);
       const notificationUpdate = countdown
         ? services.notifications.showNotification({

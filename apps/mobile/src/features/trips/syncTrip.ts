@@ -1,5 +1,5 @@
-import { hasErrorCode, toPosition } from "@tackwake/contracts";
-import { getElapsedS, indexFrom, MINUTE_MS } from "@tackwake/sailing";
+import { ApiError, type Course, hasErrorCode, toPosition } from "@tackwake/contracts";
+import { getElapsedS, indexFrom, isSameGeometry, MINUTE_MS } from "@tackwake/sailing";
 import type { ApiClient } from "../../api/apiClient";
 import { findBestRun, listTripCourses, mayHoldTime } from "../../storage/tripCourses";
 import { findTrip } from "../../storage/trips";
@@ -9,18 +9,25 @@ import type { FeatureContext } from "../featureContext";
 /** Track sent before the start and after the finish. A rounding next to the line is only decided after it. */
 const TRACK_MARGIN_MS = MINUTE_MS / 2;
 
+function findCourse(client: ApiClient, id: string): Promise<Course | null> {
+  return client.callEndpoint("getCourse", { id }).catch((error: unknown) => {
+    if (hasErrorCode(error, "course_not_found")) return null;
+    throw error;
+  });
+}
+
 async function submitBestTime(
   context: FeatureContext,
   client: ApiClient,
   userId: string,
-  courseId: string,
+  course: Course,
 ): Promise<void> {
   const { database, services, tripRepository } = context;
-  const run = await database.read((sql) => findBestRun(sql, userId, courseId, services.clock.now()));
+  const run = await database.read((sql) => findBestRun(sql, userId, course, services.clock.now()));
   if (!run) return;
   const elapsedS = getElapsedS(run);
   // The track leaves the phone only if it can improve the leaderboard.
-  const { ownRow } = await client.callEndpoint("getLeaderboard", { id: courseId });
+  const { ownRow } = await client.callEndpoint("getLeaderboard", { id: course.id });
   if (ownRow && ownRow.elapsedS <= elapsedS) return;
 
   const points = await tripRepository.getTrack(run.tripId);
@@ -30,7 +37,7 @@ async function submitBestTime(
   );
   const track = excerpt.map((point) => toPosition(point));
   await client.callEndpoint("submitTime", {
-    id: courseId,
+    id: course.id,
     tripId: run.tripId,
     expiresAt: run.expiresAt,
     elapsedS,
@@ -56,16 +63,20 @@ export async function syncTrip(
     await client.callEndpoint("setTripExpiry", { id: tripId, expiresAt: trip.expiresAt });
   else await client.callEndpoint("deleteTrip", { id: tripId });
 
-  let missingCourseError: unknown = null;
-  for (const courseId of courseIds) {
-    await submitBestTime(context, client, userId, courseId).catch((error: unknown) => {
-      if (!hasErrorCode(error, "course_not_found")) throw error;
-      // A race may use the host's private course. Only a solo time that found no course is worth reporting.
-      const hasSoloTime = courses.some(
-        (link) => link.course.id === courseId && !link.raceId && link.bestStartT !== null,
+  let refusal: ApiError | null = null;
+  for (const id of courseIds) {
+    const course = await findCourse(client, id);
+    if (course) await submitBestTime(context, client, userId, course);
+    // A race may use the host's private course, so only a solo time that cannot be posted is reported.
+    const soloTime = courses.find(
+      (link) => link.course.id === id && !link.raceId && link.bestStartT !== null,
+    );
+    if (soloTime && !(course && isSameGeometry(course, soloTime.course))) {
+      refusal = new ApiError(
+        course ? "time_not_verified" : "course_not_found",
+        "The sailed course is not on the server",
       );
-      if (hasSoloTime) missingCourseError = error;
-    });
+    }
   }
-  if (missingCourseError) throw missingCourseError;
+  if (refusal) throw refusal;
 }

@@ -3,6 +3,13 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { type CrashReporter, redactError } from "./crashReporter";
 
+interface HermesRuntime {
+  enablePromiseRejectionTracker?(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, error: unknown): void;
+  }): void;
+}
+
 export function createCrashReporter(): CrashReporter {
   if (!Constants.expoConfig?.extra?.hasCrashlytics?.[Platform.OS]) {
     return { reportError: (error) => console.error(redactError(error)) };
@@ -13,5 +20,11 @@ export function createCrashReporter(): CrashReporter {
   // getCrashlytics() installs a global handler that would upload each message unchanged.
   const uploadUncaughtError = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => uploadUncaughtError(redactError(error), isFatal));
-  return { reportError: (error) => recordError(crashlytics, redactError(error)) };
+  const reportError = (error: unknown): void => recordError(crashlytics, redactError(error));
+  // The library's own tracker hooks a Promise polyfill that Hermes does not use.
+  (HermesInternal as HermesRuntime | null)?.enablePromiseRejectionTracker?.({
+    allRejections: true,
+    onUnhandled: (_, error) => reportError(error),
+  });
+  return { reportError };
 }

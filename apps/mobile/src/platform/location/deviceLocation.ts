@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
-import { Linking, Platform } from "react-native";
+import { Alert, Linking, PermissionsAndroid, Platform } from "react-native";
+import { messages } from "../../messages/catalogue";
 import type { LocationAccess, LocationService } from "./locationService";
 import { LOCATION_TASK } from "./locationTask";
 import { toFix } from "./toFix";
@@ -38,6 +39,17 @@ async function readAccess(): Promise<LocationAccess> {
   };
 }
 
+/** Android's request opens Settings with no explanation, and Google Play requires one first. */
+function confirmBackgroundLocation(): Promise<boolean> {
+  const { title, advice } = messages.backgroundLocationReason;
+  return new Promise((resolve) =>
+    Alert.alert(title, advice, [
+      { text: "Not now", onPress: () => resolve(false) },
+      { text: "Continue", onPress: () => resolve(true) },
+    ]),
+  );
+}
+
 export function createDeviceLocation(): LocationService {
   let watch: Location.LocationSubscription | null = null;
   return {
@@ -45,7 +57,13 @@ export function createDeviceLocation(): LocationService {
 
     async ask() {
       const { granted } = await Location.requestForegroundPermissionsAsync();
-      if (granted) await Location.requestBackgroundPermissionsAsync();
+      if (!granted) return;
+      if (Platform.OS === "android") {
+        // Without it, Android 13 hides the notification that shows a recording is running.
+        await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+        if (!(await confirmBackgroundLocation())) return;
+      }
+      await Location.requestBackgroundPermissionsAsync();
     },
 
     openSettings: (page) =>

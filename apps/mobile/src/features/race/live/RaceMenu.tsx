@@ -36,6 +36,10 @@ const SIGNALS = [
   },
 ] as const;
 
+export async function openRaceInApp(ticket: string): Promise<void> {
+  await Linking.openURL(formatRoomLink(APP_LINK_BASE, { kind: "race", ticket }));
+}
+
 export function RaceMenu({ view }: { view: RaceView }): ReactElement | null {
   const navigation = useNavigation();
   const raceSession = useRaceSession();
@@ -72,11 +76,10 @@ export function RaceMenu({ view }: { view: RaceView }): ReactElement | null {
     });
   }
   if (Platform.OS === "web") {
-    const appLink = formatRoomLink(APP_LINK_BASE, { kind: "race", ticket });
     choices.push({
       label: "Open in the app",
       icon: "phone-portrait-outline",
-      onPress: () => Linking.openURL(appLink),
+      onPress: () => openRaceInApp(ticket),
     });
   }
   return choices.length > 0 ? <MoreMenu choices={choices} /> : null;

@@ -2,10 +2,11 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { getRacePhase, type RaceRoom, type User } from "@tackwake/contracts";
 import { SECOND_MS } from "@tackwake/sailing";
 import { type ReactElement, useState } from "react";
+import { Platform } from "react-native";
 import type { ConnectionState } from "../../../api/roomConnection";
 import { useRoom, useServerT } from "../../../api/useRoom";
 import { BottomModal } from "../../../design-system/BottomModal";
-import { RoundButton } from "../../../design-system/Button";
+import { Button, RoundButton } from "../../../design-system/Button";
 import { formatCode } from "../../../design-system/CodeField";
 import { MapLayout } from "../../../design-system/MapLayout";
 import { Screen } from "../../../design-system/Screen";
@@ -24,7 +25,7 @@ import { useRaceSession } from "../useRaceSession";
 import { getFleetRows } from "./fleetRows";
 import { hasFooter, RaceFooter } from "./RaceFooter";
 import { RaceHeader } from "./RaceHeader";
-import { RaceMenu } from "./RaceMenu";
+import { openRaceInApp, RaceMenu } from "./RaceMenu";
 import { PhasePill, RaceBanners } from "./RaceStatus";
 import type { RaceView } from "./raceView";
 import { useFleetTracks } from "./useFleetTracks";
@@ -126,7 +127,10 @@ function LiveRace({ ticket, user, room, tracks, connectionStatus }: LiveRaceProp
 }
 
 function ConnectedRace({ ticket, user }: { ticket: string; user: User }): ReactElement {
-  const { status, room, connection } = useRoom(ticket);
+  const { status, room: liveRoom, connection } = useRoom(ticket);
+  // After a relaunch out of coverage, the stored race still gives the course and the guidance.
+  const { participation } = useWhileSeen(useRaceSession().state);
+  const room = liveRoom ?? (participation?.ticket === ticket ? participation.room : null);
   // Collected here, because the snapshot's positions can arrive before the race has rendered.
   const tracks = useFleetTracks(connection);
   if (room?.kind === "race" && status !== "notFound") {
@@ -150,7 +154,15 @@ function ConnectedRace({ ticket, user }: { ticket: string; user: User }): ReactE
 
 export function RaceScreen({ route }: StaticScreenProps<{ ticket: string }>): ReactElement {
   return (
-    <SignInGate screenTitle="Race" purpose="join or watch this race">
+    <SignInGate
+      screenTitle="Race"
+      purpose="join or watch this race"
+      alternative={
+        Platform.OS === "web" && (
+          <Button label="Open in the app" onPress={() => openRaceInApp(route.params.ticket)} />
+        )
+      }
+    >
       {(user) => <ConnectedRace ticket={route.params.ticket} user={user} />}
     </SignInGate>
   );
