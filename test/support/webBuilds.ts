@@ -42,6 +42,7 @@ export async function startBuiltServer(databaseUrl: string, extraSettings: Recor
     stdio: ["ignore", "pipe", "inherit"],
   });
   const exit = once(child, "exit");
+  process.once("exit", () => child.kill());
   const url = await new Promise<string>((resolveUrl, reject) => {
     createInterface(child.stdout).on("line", (line) => {
       const address = /listening at (http[^"]+)/.exec(line)?.[1];

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import { createStore, type StoreApi, useStore } from "zustand";
 import type { Watching } from "../platform/pace";
 import { Button } from "./Button";
 import { Meter } from "./Meter";
@@ -7,7 +8,8 @@ import { Text } from "./Text";
 import { space } from "./tokens";
 
 export interface Underway {
-  share: number;
+  /** A store, so that each step renders the bar and not the screen around it. */
+  shareStore: StoreApi<number>;
   cancel(): void;
 }
 
@@ -19,14 +21,18 @@ export function useProgress(): [
   const [underway, setUnderway] = useState<Underway | null>(null);
   function watch<Result>(work: (watching: Watching) => Promise<Result>): Promise<Result> {
     const controller = new AbortController();
-    const cancel = (): void => controller.abort();
-    const onProgress = (share: number): void => setUnderway({ share, cancel });
+    const task = { shareStore: createStore(() => 0), cancel: () => controller.abort() };
+    const onProgress = (share: number): void => {
+      task.shareStore.setState(share);
+      setUnderway(task);
+    };
     return work({ signal: controller.signal, onProgress }).finally(() => setUnderway(null));
   }
   return [underway, watch];
 }
 
-export function Progress({ label, share, cancel }: Underway & { label: string }): ReactElement {
+export function Progress({ label, shareStore, cancel }: Underway & { label: string }): ReactElement {
+  const share = useStore(shareStore);
   const donePct = Math.round(share * 100);
   return (
     <Row gap={space.two}>

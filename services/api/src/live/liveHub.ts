@@ -72,6 +72,7 @@ export class LiveHub implements BusListener, SessionHost {
         this.rooms.delete(room.id);
         continue;
       }
+      room.sendPendingEvents();
       if (room.isStale) await room.refreshIfStale().catch(this.reportError);
       room.closeUnauthorizedMembers();
     }

@@ -75,10 +75,24 @@ export class LiveRoom {
   }
 
   broadcastEvents(events: readonly ServerEvent[]): void {
-    if (events.length === 0) return;
-    // One tick's positions may arrive in several notifications, which this joins into one frame.
-    if (this.pendingEvents.length === 0) setImmediate(() => this.sendPendingEvents());
     this.pendingEvents.push(...events);
+    // A frame costs a system call per socket, so `entry` events wait for the next positions or the next tick.
+    if (events.every(({ type }) => type === "entry")) return;
+    // One tick's positions may arrive in several notifications, which this joins into one frame.
+    setImmediate(() => this.sendPendingEvents());
+  }
+
+  sendPendingEvents(): void {
+    const events = this.pendingEvents;
+    if (events.length === 0) return;
+    this.pendingEvents = [];
+    const stateEvents = events.filter(({ type }) => type !== "position");
+    const fullFrame = encodeFrame(events);
+    const stateFrame = stateEvents.length > 0 ? encodeFrame(stateEvents) : null;
+    for (const member of this.members) {
+      if (member.subscription === "stateAndPositions") member.sendFrame(fullFrame);
+      else if (member.subscription === "state" && stateFrame) member.sendFrame(stateFrame);
+    }
   }
 
   private async reloadState(): Promise<void> {
@@ -88,17 +102,5 @@ export class LiveRoom {
     this.room = this.data && toRoom(this.data);
     if (previous && this.room) this.broadcastEvents(getChangeEvents(previous, this.room));
     if (!this.room) for (const member of this.members) member.closeWithError(createRoomNotFoundError());
-  }
-
-  private sendPendingEvents(): void {
-    const events = this.pendingEvents;
-    this.pendingEvents = [];
-    const stateEvents = events.filter(({ type }) => type !== "position");
-    const fullFrame = encodeFrame(events);
-    const stateFrame = stateEvents.length > 0 ? encodeFrame(stateEvents) : null;
-    for (const member of this.members) {
-      if (member.subscription === "stateAndPositions") member.sendFrame(fullFrame);
-      else if (member.subscription === "state" && stateFrame) member.sendFrame(stateFrame);
-    }
   }
 }

@@ -135,6 +135,8 @@ export class SocketSession implements RoomMember {
   private async sendSnapshot(liveRoom: LiveRoom, includePositions: boolean): Promise<void> {
     const { storage, clock } = this.host.context;
     const { data, room } = liveRoom.getState();
+    // The pending events are older than the snapshot, so they must not follow it.
+    liveRoom.sendPendingEvents();
     this.subscription = includePositions ? "stateAndPositions" : "state";
     this.sendEvents([{ type: "state", room }]);
     if (!includePositions || !isRoomOpen(data.room, clock.now())) return;

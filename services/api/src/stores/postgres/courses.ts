@@ -33,13 +33,14 @@ function buildListQuery({ ownerId, searchText, near, offset, limit }: CourseQuer
   if (searchText) {
     conditions.push(`search_name LIKE ${addParameter(`%${searchText.replace(/[\\%_]/g, "\\$&")}%`)}`);
   }
-  const order = near
-    ? `start_vector <-> ${addParameter(formatUnitVector(near))}::cube, id`
-    : "created_at DESC, id";
+  const sortKey = near ? `start_vector <-> ${addParameter(formatUnitVector(near))}::cube` : "created_at DESC";
+  // PostgreSQL 15 ignores the distance index if there is a second sort key, so ties are broken in a later step.
+  const candidates = `SELECT * FROM courses WHERE ${conditions.join(" AND ")}
+    ORDER BY ${sortKey} FETCH FIRST ${addParameter(offset + limit)} ROWS WITH TIES`;
   // Paging in a subquery keeps the column subqueries from running for the skipped rows.
-  const page = `SELECT * FROM courses WHERE ${conditions.join(" AND ")}
-    ORDER BY ${order} OFFSET ${addParameter(offset)} LIMIT ${addParameter(limit)}`;
-  return [`SELECT ${COURSE_COLUMNS} FROM (${page}) AS courses ORDER BY ${order}`, values];
+  const page = `SELECT * FROM (${candidates}) AS candidates
+    ORDER BY ${sortKey}, id OFFSET ${addParameter(offset)} LIMIT ${addParameter(limit)}`;
+  return [`SELECT ${COURSE_COLUMNS} FROM (${page}) AS courses ORDER BY ${sortKey}, id`, values];
 }
 
 export function createCourseStore(sql: SqlClient): CourseStore {
