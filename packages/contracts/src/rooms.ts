@@ -21,7 +21,6 @@ export const liveSessionSchema = z.object({
 export type LiveSession = z.infer<typeof liveSessionSchema>;
 
 export const shareRoomSchema = z.object({ kind: z.literal("share"), session: liveSessionSchema });
-export type ShareRoom = z.infer<typeof shareRoomSchema>;
 
 /** A room is what one ticket gives access to: a shared trip, or the latest of a series of races. */
 export const roomSchema = z.discriminatedUnion("kind", [raceRoomSchema, shareRoomSchema]);
