@@ -21,6 +21,8 @@ import { seededRandom } from "./random";
 import { everySecond, type Route } from "./routes";
 
 const MARK_CLEARANCE_M = 14;
+/** A wide approach lets a boat that is headed on the layline still pass outside the mark. */
+const APPROACH_CLEARANCE_M = 28;
 const LINE_RUN_M = 40;
 const ARRIVAL_RADIUS_M = 9;
 /** Within this distance of a target the boat slows down, and moves on once she stops getting closer. */
@@ -61,10 +63,14 @@ function planTargets(course: CourseGeometry, skipsMarks: boolean): LatLon[] {
     if (isGate(mark)) return planCrossing(...mark.gate, index);
     const side = mark.rounding === "port" ? 1 : -1;
     const sweepDeg = compassDeg(side * (getLegDeg(index) - getLegDeg(index + 1)));
-    const fractions = sweepDeg > 270 ? [0] : [0, 0.5, 1];
-    return fractions.map((fraction) =>
-      deadReckon(mark, getLegDeg(index) + side * (90 - fraction * sweepDeg), MARK_CLEARANCE_M),
-    );
+    const getTarget = (sweepFraction: number, clearanceM: number): LatLon =>
+      deadReckon(mark, getLegDeg(index) + side * (90 - sweepFraction * sweepDeg), clearanceM);
+    if (sweepDeg > 270) return [getTarget(0, MARK_CLEARANCE_M)];
+    return [
+      getTarget(0, APPROACH_CLEARANCE_M),
+      getTarget(0.5, MARK_CLEARANCE_M),
+      getTarget(1, MARK_CLEARANCE_M),
+    ];
   });
   const shortcut = interpolatePosition(waypoints[0]!, waypoints[1]!, 0.3);
   return [

@@ -20,3 +20,9 @@ test("an area across the date line is shown close up", () => {
 test("a single place is not zoomed into for ever", () => {
   expect(cameraFitting({ west: 10, east: 10, south: 54, north: 54 }, size, none).zoom).toBe(17);
 });
+
+test("insets as large as the map still leave the area 40 % of its height", () => {
+  const bounds = { west: 10, east: 10, south: 0, north: 0.4 };
+  const view = boundsInView(cameraFitting(bounds, size, { ...none, top: 150, bottom: 150 }), size);
+  expect(view.north - view.south).toBeCloseTo(1, 3);
+});

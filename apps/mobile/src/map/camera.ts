@@ -19,6 +19,8 @@ const WORLD_PT = 512;
 const EQUATOR_M = 40_075_017;
 const MERCATOR_LIMIT_DEG = 85;
 const CLOSEST_FIT_ZOOM = 17;
+/** On a small map the insets could otherwise leave no room for the subject. */
+const MIN_FIT_FRACTION = 0.4;
 
 /** From 0 at the top of the world to 1 at the bottom. */
 function mercatorY(lat: number): number {
@@ -36,8 +38,8 @@ export function metresPerPoint({ lat, zoom }: Camera): number {
 
 /** Worked out here so that both maps frame a track alike, across the date line too. */
 export function cameraFitting({ west, south, east, north }: Bounds, size: Size, insets: Insets): Camera {
-  const width = Math.max(1, size.width - insets.left - insets.right);
-  const height = Math.max(1, size.height - insets.top - insets.bottom);
+  const width = Math.max(1, MIN_FIT_FRACTION * size.width, size.width - insets.left - insets.right);
+  const height = Math.max(1, MIN_FIT_FRACTION * size.height, size.height - insets.top - insets.bottom);
   const fittingPt = Math.min((width * 360) / (east - west), height / (mercatorY(south) - mercatorY(north)));
   const zoom = clamp(Math.log2(fittingPt / WORLD_PT), 0, CLOSEST_FIT_ZOOM);
   const worldPt = WORLD_PT * 2 ** zoom;

@@ -5,8 +5,8 @@ import { SHEET_OVERLAP } from "../design-system/Sheet";
 import { type Size, useSize } from "../design-system/useSize";
 import { type Camera, cameraFitting, type Insets, WHOLE_SEA } from "./camera";
 
-/** Clear of the scale bar, the legend and the sheet. */
-const FIT_INSETS: Insets = { top: 24, right: 32, bottom: 48 + SHEET_OVERLAP, left: 32 };
+/** Clear of the credit, the scale bar, the legend and the sheet. */
+const FIT_INSETS: Insets = { top: 24, right: 32, bottom: 68 + SHEET_OVERLAP, left: 32 };
 
 export interface Viewport {
   size: Size;

@@ -8,6 +8,7 @@ import { usePagePadding } from "../../design-system/Screen";
 import { Sheet } from "../../design-system/Sheet";
 import { Column, Row } from "../../design-system/Stack";
 import { space } from "../../design-system/tokens";
+import { useIsNarrow } from "../../design-system/useIsNarrow";
 import { ShareLiveButton } from "../live/ShareLive";
 import { Instruments, MoreInstruments } from "./Instruments";
 import { RecordChart } from "./RecordChart";
@@ -16,14 +17,11 @@ import { useGpsWhileOpen } from "./useCurrentFix";
 import { useRecorder } from "./useRecorder";
 
 const MORE_HEIGHT = 60;
-/** Below this width, in units of the text size, the side buttons have no room for icons. */
-const MIN_WIDTH_FOR_ICONS = 360;
 
 function RecordControls({ isRecording, isReady }: { isRecording: boolean; isReady: boolean }): ReactElement {
   const navigation = useNavigation();
   const recorder = useRecorder();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsNarrow();
   return (
     <Row style={[usePagePadding(), { paddingTop: space.oneAndHalf }]}>
       <Button

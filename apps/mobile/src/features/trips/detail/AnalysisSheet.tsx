@@ -8,6 +8,7 @@ import { Segments } from "../../../design-system/Segments";
 import { Sheet } from "../../../design-system/Sheet";
 import { Column, Row } from "../../../design-system/Stack";
 import { space } from "../../../design-system/tokens";
+import { useIsNarrow } from "../../../design-system/useIsNarrow";
 import { duration } from "../../../format/times";
 import { useUnits } from "../../../preferences/usePreferences";
 import { TripRaces } from "../../race/RaceCards";
@@ -45,10 +46,10 @@ export function AnalysisSheet({
   onSetWind,
 }: AnalysisSheetProps): ReactElement {
   const units = useUnits();
+  const figureSize = useIsNarrow() ? "smallFigure" : "figure";
   const { height } = useWindowDimensions();
   const { paddingBottom } = usePagePadding();
   const [raised, setRaised] = useState(false);
-
   const [section, setSection] = useState<"maneuvers" | "speed">("maneuvers");
 
   function showManeuver(maneuver: Maneuver): void {
@@ -60,10 +61,10 @@ export function AnalysisSheet({
   const figures = (
     <Column gap={space.one} style={styles.block}>
       <Row wrap spread>
-        <Figure label="Max" reading={units.speed(trip.maxSpeedKn)} />
-        <Figure label="Average" reading={units.speed(trip.avgSpeedKn)} />
-        <Figure label="Distance" reading={units.distance(trip.distanceM)} />
-        <Figure label="Time" reading={duration(trip.durationS)} />
+        <Figure size={figureSize} label="Max" reading={units.speed(trip.maxSpeedKn)} />
+        <Figure size={figureSize} label="Average" reading={units.speed(trip.avgSpeedKn)} />
+        <Figure size={figureSize} label="Distance" reading={units.distance(trip.distanceM)} />
+        <Figure size={figureSize} label="Time" reading={duration(trip.durationS)} />
       </Row>
       <Scrubber points={points} span={countedSpan(trip)} cursor={cursor} />
     </Column>

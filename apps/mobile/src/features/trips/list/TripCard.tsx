@@ -5,6 +5,7 @@ import { PressableCard } from "../../../design-system/PressableCard";
 import { Column, Row } from "../../../design-system/Stack";
 import { Text } from "../../../design-system/Text";
 import { space } from "../../../design-system/tokens";
+import { useIsNarrow } from "../../../design-system/useIsNarrow";
 import { duration, roughly } from "../../../format/times";
 import { useUnits } from "../../../preferences/usePreferences";
 import type { Trip } from "../../../storage/trips";
@@ -20,10 +21,11 @@ interface TripCardProps {
 
 export function TripCard({ trip, now, onPress, corner }: TripCardProps): ReactElement {
   const units = useUnits();
+  const isNarrow = useIsNarrow();
   return (
     <PressableCard onPress={onPress} corner={corner}>
       <Row gap={space.oneAndHalf} style={{ alignItems: "flex-start" }}>
-        <TrackOutline outline={trip.outline} size={88} />
+        <TrackOutline outline={trip.outline} size={isNarrow ? 48 : 88} />
         <Column grow gap={space.one}>
           <Column>
             <Text variant="title" numberOfLines={2} style={{ marginRight: space.four }}>
