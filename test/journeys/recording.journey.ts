@@ -70,7 +70,9 @@ test("a reload carries on with the same trip, and offers a stopped one for savin
   await expect(phone.getFigure("Distance")).toContainText("500 m");
 
   await phone.tapControl("Stop");
+  await expect(phone.panel).toContainText("Mode: screenOn");
   await phone.tapControl("Keep recording");
+  await expect(phone.panel).toContainText("Mode: background");
   await phone.tapControl("Stop");
   await expect(phone.panel).toContainText("Mode: screenOn");
   await phone.page.reload();

@@ -7,7 +7,12 @@ test("acceptance 5: a 5 minute timer speaks German and starts the trip at the gu
   request,
   serverUrl,
 }) => {
-  const armedT = DateTime.now().plus({ minutes: 1 }).startOf("minute").toMillis();
+  // The recorder needs two batches of fixes to relate the receiver's time to the gun's.
+  await phone.expectText("GPS ±");
+  const firstSpeedText = await phone.getFigure("Speed").textContent();
+  await expect(phone.getFigure("Speed")).not.toHaveText(firstSpeedText);
+
+  const armedT = DateTime.now().plus({ minutes: 2 }).startOf("minute").toMillis();
   const holdClockAt = (elapsedS) =>
     request.post(`${serverUrl}/dev/setClock`, {
       data: [{ realT: 0, shownT: armedT + elapsedS * 1000, previousRate: 0, rate: 0 }],
