@@ -232,3 +232,22 @@ test("a start from before joining does not count on the phone, as it does not on
   await phone.deliverFixes(lap.slice(20, 30));
   expect(phone.app.raceSession.ownProgress.state.getState().progress.startT).toBeNull();
 });
+
+test("a replay whose download was cut off by a kill is fetched when it is opened", async () => {
+  const { race, phone, sailWholeRace } = await setUp();
+  const { backend } = phone;
+  phone.backend = {
+    ...backend,
+    sendRequest: (request, token) =>
+      request.path === "/api/rooms/positions"
+        ? new Promise(() => undefined)
+        : backend.sendRequest(request, token),
+  };
+  await sailWholeRace();
+  await phone.flushPendingWork();
+  phone.backend = backend;
+  const { recorder, raceSession } = phone.launchApp();
+  await recorder.recoverState();
+  const [archivedRace] = await raceSession.archive.listRaces("id", race.id);
+  expect((await raceSession.archive.readFleetTracks(archivedRace)).size).toBe(1);
+});

@@ -122,8 +122,16 @@ export class RaceArchive {
   }
 
   /** Returns each boat's stored positions by track id. Empty once the tracks have been deleted. */
-  async readFleetTracks({ tripId, room }: ArchivedRace): Promise<Map<number, Position[]>> {
+  async readFleetTracks(race: ArchivedRace): Promise<Map<number, Position[]>> {
     await this.downloadPendingTracks();
+    const tracks = await this.readStoredTracks(race);
+    if (tracks.size > 0 || !race.tripId) return tracks;
+    // The download has not been requested yet, or the app was killed before it finished.
+    await this.saveFleetTracks(race);
+    return this.readStoredTracks(race);
+  }
+
+  private async readStoredTracks({ tripId, room }: ArchivedRace): Promise<Map<number, Position[]>> {
     const tracks = new Map<number, Position[]>();
     for (const { trackId } of tripId ? room.entries : []) {
       const positions = await this.context.database.read((sql) => readFleetTrack(sql, tripId!, trackId));
