@@ -55,7 +55,7 @@ export function ViewerDetails({
   const services = useServices();
   const units = useUnits();
   if (!boat) return null;
-  const coordinates = formatCoordinates(boat).join("  ");
+  const coordinates = formatCoordinates(boat);
   return (
     <Page>
       <Card>
@@ -65,13 +65,13 @@ export function ViewerDetails({
               Last position
             </Text>
             <Text variant="smallFigure" selectable>
-              {coordinates}
+              {coordinates.join("\n")}
             </Text>
           </Column>
           <RoundButton
             icon="copy-outline"
             label="Copy the position"
-            onPress={() => services.text.copyText(coordinates).then(() => tell(messages.copied))}
+            onPress={() => services.text.copyText(coordinates.join("  ")).then(() => tell(messages.copied))}
           />
         </Row>
       </Card>
