@@ -63,7 +63,7 @@ android {
         release {
             isMinifyEnabled = true
             isShrinkResources = true
-            proguardFiles(getDefaultProguardFile("proguard-android-optimize.txt"))
+            proguardFiles(getDefaultProguardFile("proguard-android-optimize.txt"), "proguard-rules.pro")
             signingConfig = signingConfigs.findByName("release")
         }
     }
@@ -83,6 +83,7 @@ dependencies {
     implementation(libs.activity.compose)
     implementation(libs.compose.foundation)
     implementation(libs.core.ktx)
+    implementation(libs.core.splashscreen)
     implementation(libs.coroutines.android)
     // Play services depends on a Fragment version that release lint rejects beside the Activity Result API.
     implementation(libs.fragment)
