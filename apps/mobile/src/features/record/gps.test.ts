@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { openNodeSqlite } from "../../../../../test/support/nodeSqlite";
 import { sail } from "../../../../../test/support/sailing";
 import { TestPhone } from "../../../../../test/support/testPhone";
 import { recordWarning } from "./recordWarning";
@@ -65,4 +66,10 @@ test("a receiver that is silent for a minute is reported, and started again on r
   expect(phone.gpsModes).toEqual(["background"]);
   await phone.deliverFixes(sail([{ s: 1, kn: 6, cog: 0 }], { t: phone.now }));
   expect(warningOn(phone)).toBeNull();
+});
+
+test("access is granted while the database is still opening", async () => {
+  const phone = new TestPhone({ ...openNodeSqlite(), execAsync: () => new Promise(() => {}) });
+  expect(await phone.app.recorder.gps.requestAccess()).toBe(true);
+  expect(phone.gpsModes).toEqual([]);
 });

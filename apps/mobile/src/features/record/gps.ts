@@ -98,11 +98,11 @@ export class Gps {
 
   private updateMode(forceRestart = false): Promise<void> {
     return this.enqueue(async () => {
-      if (!this.isEnabled) return;
       const { location, device } = this.services;
       try {
         const access = await location.access();
         this.state.setState({ access });
+        if (!this.isEnabled) return;
         const { inFront } = device.state.getState();
         const mode = this.chooseMode(access, inFront);
         this.setScreenAwake(inFront && mode !== "background" && this.needsBackgroundFixes());
