@@ -128,6 +128,8 @@ export class Phone {
   }
 
   async playRouteToEnd() {
+    // At ×100, a short delay before the route begins would add minutes to the trip.
+    await expect(this.panel).not.toContainText("waits for Start");
     await this.clickPanel("×100");
     await expect(this.panel).toContainText("is sailed to its end");
     await this.clickPanel("×1");

@@ -1,5 +1,11 @@
 import { expect, test } from "./fixtures";
 
+/** Waits for the join, which takes long on a slow machine and longer while another phone loads. */
+async function joinRace(phone, boatCount) {
+  await phone.tapControl("Join the race");
+  await expect(phone.getText("GPS ready")).toHaveCount(boatCount, { timeout: 60_000 });
+}
+
 async function startSequence(host) {
   await host.tapControl("Start sequence");
   await host.tapControl("Start now");
@@ -51,13 +57,13 @@ test("live race: a host, a sailor and a spectator go through a recall to the sam
   await host.expectAccessible();
   const link = await host.readInvitationLink();
   await host.tapControl("Close");
-  await host.tapControl("Join the race");
+  await joinRace(host, 1);
 
   const sailor = await newPhone();
   await sailor.clickPanel("Ben", "Clock 90 s fast");
   await sailor.enterLiveCode(code);
   await sailor.expectText("Anna runs this race");
-  await sailor.tapControl("Join the race");
+  await joinRace(sailor, 2);
   const spectator = await newPhone({ url: link });
   await spectator.expectText("Sign in to join or watch this race.");
   await spectator.clickPanel("Clara");
