@@ -20,12 +20,10 @@ export class ReceiverClock {
 
   /** Returns the change of the clocks since the previous batch. */
   addBatch(newestFixT: number, arrival: Instant): ClockChange {
-    const bootT = arrival.wallT - arrival.uptimeMs;
-    const stepMs = bootT - (this.bootT ?? bootT);
-    this.bootT = bootT;
+    const wallClockStepMs = this.measureWallClockStepMs(arrival);
+    this.bootT = arrival.wallT - arrival.uptimeMs;
 
     const lagMs = arrival.uptimeMs - newestFixT;
-    const wallClockStepMs = Math.abs(stepMs) >= CLOCK_CHANGE_THRESHOLD_MS ? stepMs : 0;
     const lagChangeMs = lagMs - (this.lagsMs.at(-1) ?? lagMs);
     const fixTimeStepMs =
       Math.abs(lagChangeMs + wallClockStepMs) < Math.abs(lagChangeMs) ? wallClockStepMs : 0;
@@ -33,6 +31,12 @@ export class ReceiverClock {
       -MAX_SAMPLE_COUNT,
     );
     return { wallClockStepMs, fixTimeStepMs };
+  }
+
+  /** How far the wall clock has been set since the previous batch. */
+  measureWallClockStepMs(now: Instant): number {
+    const stepMs = this.bootT === null ? 0 : now.wallT - now.uptimeMs - this.bootT;
+    return Math.abs(stepMs) >= CLOCK_CHANGE_THRESHOLD_MS ? stepMs : 0;
   }
 
   /** The time that a fix taken at `uptimeMs` would carry, or null while there are too few samples. */

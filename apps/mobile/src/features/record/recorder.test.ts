@@ -72,6 +72,16 @@ test("a receiver 1024 weeks behind still gives today's trip, which is not delete
   expect(await phone.countRows("trips")).toBe(1);
 });
 
+test("a clock change before the trip does not move its start", async () => {
+  const phone = new TestPhone();
+  await phone.deliverFixes(mile.slice(0, 5));
+  phone.wallClockErrorMs = 90_000;
+  await phone.app.recorder.startRecording();
+  await phone.deliverFixes(mile.slice(5, 10));
+  expect(phone.app.recorder.state.getState().recording.startedAt).toBe(NOON + 94_000);
+  expect(await phone.countRows("trackPoints")).toBe(5);
+});
+
 describe("after a kill", () => {
   test("the same trip carries on, across the date line too", async () => {
     const fixes = sail([{ s: 72, kn: 6, cog: 90 }], { from: { lat: 0, lon: 179.999 } });

@@ -55,7 +55,7 @@ export class Recorder {
   readonly gps: Gps;
   readonly live: LiveTrip;
   readonly wind: WindWatch;
-  private readonly receiverClock = new ReceiverClock();
+  private receiverClock = new ReceiverClock();
   private readonly observers: RecorderObserver[] = [];
   private readonly enqueue = createQueue();
   /** Fixes that have arrived and are not in the database. */
@@ -113,6 +113,11 @@ export class Recorder {
       await this.restoreState();
       const current = this.state.getState().recording;
       if (current) return this.continueRecording(current);
+      // The next fix would report an earlier clock change as one during the trip.
+      if (this.receiverClock.measureWallClockStepMs(readInstant(this.services.clock)) !== 0) {
+        this.receiverClock = new ReceiverClock();
+        this.pendingFixes = [];
+      }
       const tripId = this.services.newId();
       const recording = { tripId, startedAt: startT, aliveAt: startT, stoppedAt: null, fixShiftMs: 0 };
       const fixOffsetMs = this.measureFixOffsetMs(this.services.clock.now());
