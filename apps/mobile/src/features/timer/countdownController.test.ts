@@ -129,3 +129,23 @@ describe("with a watch", () => {
     expect([phone.sound.texts, getRecording(phone)]).toEqual([[], null]);
   });
 });
+
+describe("before the launch's restore has finished", () => {
+  async function performDuringRestore(action) {
+    const phone = await armPhone();
+    phone.now += 5000;
+    const restore = phone.app.countdown.onRestore();
+    phone.app.countdown.performAction(action);
+    await restore;
+    return phone;
+  }
+
+  test("a Sync is kept", async () => {
+    expect(getPhoneRemainingMs(await performDuringRestore("sync"))).toBe(300_000);
+  });
+
+  test("a cancelled countdown stays cancelled", async () => {
+    const phone = await performDuringRestore("cancel");
+    expect(phone.app.countdown.state.getState().countdown).toBeNull();
+  });
+});

@@ -45,6 +45,8 @@ export class CountdownController implements RecorderObserver {
   private readonly slot: ActiveStateSlot<Countdown>;
   private readonly enqueueUpdate = createQueue();
   private timer: ReturnType<typeof setInterval> | undefined;
+  /** True once this process has changed the countdown, which makes the stored one obsolete. */
+  private hasChanged = false;
 
   constructor(private readonly context: FeatureContext) {
     this.slot = new ActiveStateSlot(context.database, "countdown");
@@ -53,8 +55,8 @@ export class CountdownController implements RecorderObserver {
 
   async onRestore(): Promise<void> {
     const saved = await this.slot.readValue();
-    if (saved) {
-      await this.context.recorder.gps.setDemand("countdown", saved.isOwner);
+    if (saved && !this.hasChanged) await this.context.recorder.gps.setDemand("countdown", saved.isOwner);
+    if (saved && !this.hasChanged) {
       // No await may separate these two: a tick in between would end the countdown.
       this.state.setState({ countdown: saved });
       this.runEngine((now) => this.engine.restoreCountdown(saved, now));
@@ -120,6 +122,7 @@ export class CountdownController implements RecorderObserver {
         this.enqueueUpdate(() => recorder.startRecordingAt(effect.gunT)).catch(() => undefined);
     }
     if (countdown === previous) return;
+    this.hasChanged = true;
     this.state.setState({ countdown });
     clearInterval(this.timer);
     if (countdown) this.timer = setInterval(() => this.handleTick(), TICK_INTERVAL_MS);
