@@ -55,8 +55,8 @@ export class CountdownController implements RecorderObserver {
 
   async onRestore(): Promise<void> {
     const saved = await this.slot.readValue();
-    if (saved && !this.hasChanged) await this.context.recorder.gps.setDemand("countdown", saved.isOwner);
     if (saved && !this.hasChanged) {
+      void this.context.recorder.gps.setDemand("countdown", saved.isOwner);
       // No await may separate these two: a tick in between would end the countdown.
       this.state.setState({ countdown: saved });
       this.runEngine((now) => this.engine.restoreCountdown(saved, now));
