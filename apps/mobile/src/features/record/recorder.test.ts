@@ -54,6 +54,17 @@ test("a double tap on Start makes one trip, and one with no track is not kept", 
   expect(await phone.countRows("trips")).toBe(0);
 });
 
+test("Start takes effect while the database is busy", async () => {
+  const phone = new TestPhone();
+  const { recorder, database } = phone.app;
+  await recorder.recoverState();
+  void database.read(() => new Promise(() => undefined));
+
+  void recorder.startRecording();
+  await vi.waitFor(() => expect(phone.gpsModes.at(-1)).toBe("background"));
+  expect(recorder.getActiveTripId()).not.toBeNull();
+});
+
 test("Keep recording resumes the same trip, without what was sailed while stopped", async () => {
   const phone = await underWay(mile.slice(0, 200));
   await phone.app.recorder.stopRecording();
@@ -145,6 +156,13 @@ test("a full disk is reported at once, and nothing is lost when space returns", 
 });
 
 describe("wind", () => {
+  test("the newest sample is shown again after a kill", async () => {
+    const phone = await underWay(sail([{ s: 700, kn: 6, cog: 90 }]));
+    const { recorder } = phone.launchApp();
+    await recorder.recoverState();
+    expect(recorder.wind.state.getState().sample).toEqual(windFrom(0, NOON + 10 * MINUTE_MS));
+  });
+
   test("is fetched every ten minutes, and stored", async () => {
     const phone = await underWay(sail([{ s: 1500, kn: 6, cog: 90 }]));
     expect(phone.wind.current).toHaveBeenCalledTimes(3);

@@ -1,4 +1,4 @@
-import { type Fix, type Instant, isUsable, MINUTE_MS, SECOND_MS } from "@tackwake/sailing";
+import { type Fix, type Instant, isUsable, MINUTE_MS, SECOND_MS, type WindSample } from "@tackwake/sailing";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { readInstant } from "../../platform/clock/clock";
@@ -233,13 +233,15 @@ export class Recorder {
     if (this.state.getState().restored) return;
     try {
       const stored = await this.database.read(readRecording);
+      const samples = stored ? await this.database.read((sql) => windSamples.read(sql, stored.tripId)) : [];
       const { clock, device } = this.services;
       // In the background nobody could answer the prompt, so the trip resumes.
       const interrupted =
         stored?.stoppedAt === null &&
         device.state.getState().inFront &&
         clock.now() - stored.aliveAt > AUTO_RESUME_TIMEOUT_MS;
-      await this.activateRecording(interrupted ? { ...stored, stoppedAt: stored.aliveAt } : stored);
+      const recording = interrupted ? { ...stored, stoppedAt: stored.aliveAt } : stored;
+      await this.activateRecording(recording, samples.at(-1));
       this.state.setState({ interrupted });
       for (const observer of this.observers) await observer.onRestore();
       this.state.setState({ restored: true, restoreError: null });
@@ -250,11 +252,11 @@ export class Recorder {
     }
   }
 
-  private async activateRecording(recording: Recording | null): Promise<void> {
+  /** Does not wait for the database, so that a long import cannot delay Start. */
+  private async activateRecording(recording: Recording | null, lastWind?: WindSample): Promise<void> {
     const tripId = recording?.tripId ?? null;
-    const samples = tripId ? await this.database.read((sql) => windSamples.read(sql, tripId)) : [];
     this.state.setState({ recording, interrupted: false, writeFailed: false });
-    this.wind.follow(tripId, samples.at(-1));
+    this.wind.follow(tripId, lastWind);
     // Not awaited: a very long trip takes seconds to read, and new fixes must not wait for it.
     void this.live.setTrip(tripId);
     await this.gps.setDemand("trip", recording?.stoppedAt === null);
