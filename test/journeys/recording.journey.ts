@@ -52,13 +52,17 @@ test("acceptance 12: in airplane mode recording goes on, without wind or with th
 test("a header on the beat says to tack", async ({ phone }) => {
   await phone.setRoute(
     sail([
-      { s: 120, kn: 6, cog: 45 },
-      { s: 600, kn: 6, cog: 53 },
+      { s: 135, kn: 6, cog: 45 },
+      { s: 60, kn: 6, cog: 53 },
     ]),
   );
+  // A header shows for about a minute, which a running fast clock can pass between two checks.
+  await phone.clickPanel("Pause");
   await phone.startRecording();
-  await phone.clickPanel("×30");
+  await expect(phone.panel).not.toContainText("waits for Start");
+  await phone.clickPanel("+1 min", "+1 min", "+1 min");
   await phone.expectText("Headed 8°");
+  await phone.expectText("Tack now");
 });
 
 test("a reload carries on with the same trip, and offers a stopped one for saving", async ({ phone }) => {
