@@ -101,6 +101,11 @@ test("live race: a host, a sailor and a spectator go through a recall to the sam
     await expect.poll(() => readBoatRows(spectator, "Clara")).toEqual(results);
   });
 
+  await test.step("a finished race that is opened again shows its boats", async () => {
+    await spectator.page.reload();
+    await expect(spectator.getControl("Map of the race", "region")).toContainText(/Anna|Ben/);
+  });
+
   await test.step("the replay works offline", async () => {
     await sailor.tapControl("Replay");
     await expect(sailor.getControl("Play")).toBeVisible();
@@ -111,6 +116,9 @@ test("live race: a host, a sailor and a spectator go through a recall to the sam
     await expect(sailor.getFigure("Race time")).toHaveAccessibleName(/: [2-6]:\d\d/);
     await expect(sailor.getControl("Map of the race", "region")).toContainText("You");
     await sailor.expectAccessible();
+    const pausedTime = await sailor.getFigure("Race time").textContent();
+    await sailor.tapControl("Play");
+    await expect(sailor.getFigure("Race time")).not.toHaveText(pausedTime);
     await sailor.tapControl("Back");
     await sailor.clickPanel("Airplane mode", "Locked");
   });

@@ -26,8 +26,10 @@ const MAX_FIT_DISTANCE_M = 1000;
 export interface FleetChartProps {
   room: RaceRoom;
   tracks: FleetTracks;
-  /** The server time to draw. */
+  /** The server time to draw. Live tracks are mutated, so they are read again whenever it changes. */
   t: number;
+  /** Boats stop where they were at this time. */
+  maxT?: number;
   /** Null fits the fleet and the course. */
   followedTrackId: number | null;
   onFollow(trackId: number | null): void;
@@ -56,6 +58,7 @@ export function FleetChart({
   room,
   tracks,
   t,
+  maxT = Infinity,
   followedTrackId,
   onFollow,
   buttons,
@@ -64,23 +67,27 @@ export function FleetChart({
   const colours = useColours();
   const userId = useUser()?.id;
   const courseDrawing = useCourseDrawing(room.course);
-  const boats = getFleetBoats(room, tracks, t, userId);
+  const boats = useMemo(
+    () => getFleetBoats(room, tracks, Math.min(t, maxT), userId),
+    [room, tracks, t, maxT, userId],
+  );
+  const hulls = useMemo(() => createFleetOverlay(boats, colours), [boats, colours]);
   const followed = boats.find(({ entry }) => entry.trackId === followedTrackId);
   const own = boats.find(({ isOwn }) => isOwn);
 
   // Trails and the fitted view change little within a second, and cost more than the hulls.
   const secondT = Math.floor(t / SECOND_MS) * SECOND_MS;
   const trails = useMemo(
-    () => createTrailOverlay(room.entries, userId, tracks, secondT, colours),
-    [room, userId, tracks, secondT, colours],
+    () => createTrailOverlay(room.entries, userId, tracks, Math.min(secondT, maxT), colours),
+    [room, userId, tracks, secondT, maxT, colours],
   );
   const fleetBounds = useMemo(() => {
     const maxDistanceM = getCourseLengthM(room.course) + MAX_FIT_DISTANCE_M;
-    const nearBoats = getFleetBoats(room, tracks, secondT, userId).filter(
+    const nearBoats = getFleetBoats(room, tracks, Math.min(secondT, maxT), userId).filter(
       (boat) => distanceM(boat, room.course.startA) <= maxDistanceM,
     );
     return boundsOf([...getCoursePoints(room.course), ...nearBoats]);
-  }, [room, tracks, secondT, userId]);
+  }, [room, tracks, secondT, maxT, userId]);
   const subject = followed ? { lat: followed.lat, lon: followed.lon, zoom: FOLLOW_ZOOM } : fleetBounds;
   const viewport = useViewport(subject, { insets: FIT_INSETS, resumeOn: followedTrackId });
 
@@ -100,7 +107,7 @@ export function FleetChart({
       {...chart}
       label="Map of the race"
       viewport={viewport}
-      overlays={[courseDrawing.overlay, trails, createFleetOverlay(boats, colours)]}
+      overlays={[courseDrawing.overlay, trails, hulls]}
       labels={[
         ...courseDrawing.labels.filter(({ kind }) => kind === "mark"),
         ...placeBoatLabels(boatsByPriority, viewport.camera, viewport.size),

@@ -20,25 +20,15 @@ import { SignInGate } from "../../profile/SignInGate";
 import { BoatList } from "../BoatList";
 import { BoatModal } from "../BoatModal";
 import type { FleetTracks } from "../fleet/boatPose";
-import { FleetChart, type FleetChartProps } from "../fleet/FleetChart";
 import { useRaceSession } from "../useRaceSession";
 import { getFleetRows } from "./fleetRows";
+import { LiveFleetChart } from "./LiveFleetChart";
 import { hasFooter, RaceFooter } from "./RaceFooter";
 import { RaceHeader } from "./RaceHeader";
 import { openRaceInApp, RaceMenu } from "./RaceMenu";
 import { PhasePill, RaceBanners } from "./RaceStatus";
 import type { RaceView } from "./raceView";
 import { useFleetTracks } from "./useFleetTracks";
-
-/** A boat moves about one point per frame at the follow zoom. */
-const FRAME_INTERVAL_MS = 200;
-/** The fleet is drawn slightly in the past, so that most boats are between two known positions. */
-const RENDER_DELAY_MS = 1500;
-
-function LiveFleetChart(props: Omit<FleetChartProps, "t">): ReactElement {
-  const t = Math.min(useServerT(FRAME_INTERVAL_MS) - RENDER_DELAY_MS, props.room.race.endedAt ?? Infinity);
-  return <FleetChart {...props} t={t} />;
-}
 
 interface LiveRaceProps {
   ticket: string;

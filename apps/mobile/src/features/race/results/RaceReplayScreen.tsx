@@ -17,6 +17,7 @@ import { messages } from "../../../messages/catalogue";
 import type { ArchivedRace } from "../../../storage/races";
 import type { FleetTracks } from "../fleet/boatPose";
 import { FleetChart } from "../fleet/FleetChart";
+import { startFrameTimer } from "../fleet/frameTimer";
 import { useRaceSession } from "../useRaceSession";
 import { ArchivedRaceLoader } from "./ArchivedRaceLoader";
 
@@ -41,11 +42,9 @@ function ReplayPlayer({
   const isPlaying = !isPaused && t < toT;
   useEffect(() => {
     if (!isPlaying) return;
-    const timer = setInterval(
-      () => setT((previous) => Math.min(toT, previous + rate * FRAME_INTERVAL_MS)),
-      FRAME_INTERVAL_MS,
+    return startFrameTimer(FRAME_INTERVAL_MS, (elapsedMs) =>
+      setT((previous) => Math.min(toT, previous + rate * elapsedMs)),
     );
-    return () => clearInterval(timer);
   }, [isPlaying, rate, toT]);
 
   function togglePlayback(): void {

@@ -1,0 +1,24 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { useConnectionPool } from "../../../api/useRoom";
+import { useIsSeen } from "../../../platform/useWhileSeen";
+import { FleetChart, type FleetChartProps } from "../fleet/FleetChart";
+import { startFrameTimer } from "../fleet/frameTimer";
+
+/** A boat moves about one point per frame at the follow zoom. */
+const FRAME_INTERVAL_MS = 200;
+/** The fleet is drawn slightly in the past, so that most boats are between two known positions. */
+const RENDER_DELAY_MS = 1500;
+
+export function LiveFleetChart(props: Omit<FleetChartProps, "t" | "maxT">): ReactElement {
+  const { serverClock } = useConnectionPool();
+  const isVisible = useIsSeen();
+  const [serverT, setServerT] = useState(() => serverClock.getServerT());
+  useEffect(() => {
+    if (!isVisible) return;
+    const readClock = (): void => setServerT(serverClock.getServerT());
+    readClock();
+    return startFrameTimer(FRAME_INTERVAL_MS, readClock);
+  }, [serverClock, isVisible]);
+
+  return <FleetChart {...props} t={serverT - RENDER_DELAY_MS} maxT={props.room.race.endedAt ?? Infinity} />;
+}
