@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
+import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
 import { type StoreApi, useStore } from "zustand";
 import { useServices } from "./useServices";
 
@@ -19,16 +19,30 @@ export function useWhileSeen<State>(store: StoreApi<State>): State {
   return useSyncExternalStore(subscribe, store.getState);
 }
 
-export function useNow(everyMs: number): number {
-  const { clock } = useServices();
-  const seen = useIsSeen();
-  const [now, setNow] = useState(() => clock.now());
+function startIntervalTimer(intervalMs: number, onTick: () => void): () => void {
+  const timer = setInterval(onTick, intervalMs);
+  return () => clearInterval(timer);
+}
+
+/** Reads a clock on each tick of a timer that runs only while the screen is seen. */
+export function usePolledTime(
+  readTime: () => number,
+  intervalMs: number,
+  startTimer = startIntervalTimer,
+): number {
+  const isSeen = useIsSeen();
+  const [time, setTime] = useState(readTime);
+  const updateTime = useEffectEvent(() => setTime(readTime()));
   useEffect(() => {
-    if (!seen) return;
-    const read = (): void => setNow(clock.now());
-    read();
-    const timer = setInterval(read, everyMs);
-    return () => clearInterval(timer);
-  }, [clock, everyMs, seen]);
-  return now;
+    if (!isSeen) return;
+    const handleTick = (): void => updateTime();
+    handleTick();
+    return startTimer(intervalMs, handleTick);
+  }, [intervalMs, isSeen, startTimer]);
+  return time;
+}
+
+export function useNow(intervalMs: number): number {
+  const { clock } = useServices();
+  return usePolledTime(() => clock.now(), intervalMs);
 }

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { useConnectionPool } from "../../../api/useRoom";
-import { useIsSeen } from "../../../platform/useWhileSeen";
+import { usePolledTime } from "../../../platform/useWhileSeen";
 import { FleetChart, type FleetChartProps } from "../fleet/FleetChart";
 import { startFrameTimer } from "../fleet/frameTimer";
 
@@ -11,14 +11,6 @@ const RENDER_DELAY_MS = 1500;
 
 export function LiveFleetChart(props: Omit<FleetChartProps, "t" | "maxT">): ReactElement {
   const { serverClock } = useConnectionPool();
-  const isVisible = useIsSeen();
-  const [serverT, setServerT] = useState(() => serverClock.getServerT());
-  useEffect(() => {
-    if (!isVisible) return;
-    const readClock = (): void => setServerT(serverClock.getServerT());
-    readClock();
-    return startFrameTimer(FRAME_INTERVAL_MS, readClock);
-  }, [serverClock, isVisible]);
-
+  const serverT = usePolledTime(() => serverClock.getServerT(), FRAME_INTERVAL_MS, startFrameTimer);
   return <FleetChart {...props} t={serverT - RENDER_DELAY_MS} maxT={props.room.race.endedAt ?? Infinity} />;
 }
